@@ -1,0 +1,5 @@
+export * from './days';
+export * as field from './fields';
+export * from './ids';
+export * from './lists';
+export * from './numbers';

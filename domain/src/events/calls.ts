@@ -1,0 +1,3 @@
+export type EventRefusal = never;
+
+export const eventCalls = {};

@@ -1,0 +1,3 @@
+export type FeedRefusal = never;
+
+export const feedCalls = {};

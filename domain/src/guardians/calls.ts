@@ -1,0 +1,3 @@
+export type GuardianRefusal = never;
+
+export const guardianCalls = {};

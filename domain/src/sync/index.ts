@@ -1,0 +1,3 @@
+export * from './entries';
+export * from './overlay';
+export * from './stamps';

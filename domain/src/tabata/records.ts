@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { field } from '../common';
+
+export const tabataTimingSchema = z.object({
+  prepSec: z.int().min(0).max(600),
+  workSec: z.int().min(1).max(3600),
+  restSec: z.int().min(0).max(3600),
+  rounds: z.int().min(1).max(50),
+  sets: z.int().min(1).max(20),
+  setRestSec: z.int().min(0).max(3600),
+});
+export type TabataTiming = z.infer<typeof tabataTimingSchema>;
+
+export const tabataTemplateSchema = tabataTimingSchema.extend({
+  id: field.id,
+  ownerId: field.id,
+  name: field.name,
+  ...field.syncStamp,
+});
+export type TabataTemplate = z.infer<typeof tabataTemplateSchema>;

@@ -1,0 +1,3 @@
+export type TeamRefusal = never;
+
+export const teamCalls = {};

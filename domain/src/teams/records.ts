@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { field } from '../common';
+
+export const clubSchema = z.object({ id: field.id, name: field.name, ownerId: field.id });
+export type Club = z.infer<typeof clubSchema>;
+
+export const teamSchema = z.object({
+  id: field.id,
+  name: field.name,
+  clubId: field.id.nullable(),
+  /** Set for a subgroup, whose coaches are those of its parent. */
+  parentTeamId: field.id.nullable(),
+  coachIds: z.array(field.id),
+  subgroupIds: z.array(field.id),
+});
+export type Team = z.infer<typeof teamSchema>;
+
+export const membershipSchema = z.object({
+  id: field.id,
+  teamId: field.id,
+  teamName: field.name,
+  userId: field.id,
+  userName: field.name,
+  role: z.enum(['athlete', 'coach', 'admin']),
+  status: z.enum(['pending_guardian', 'active', 'removed']),
+  joinedAt: field.instant,
+});
+export type Membership = z.infer<typeof membershipSchema>;
+
+export function membershipId(teamId: string, userId: string): string {
+  return `${teamId}_${userId}`;
+}
+
+/** A team's current code, under the team's id. Kept off the team so that only managers read it. */
+export const teamInviteSchema = z.object({ id: field.id, code: z.string(), expiresAt: field.instant });
+
+/** The same invite under its code, which makes codes unique. */
+export const inviteCodeSchema = z.object({ id: field.id, teamId: field.id, expiresAt: field.instant });
+
+export const rateLimitSchema = z.object({ id: field.id, tries: z.array(field.instant) });

@@ -1,0 +1,3 @@
+export type AssignmentRefusal = never;
+
+export const assignmentCalls = {};
