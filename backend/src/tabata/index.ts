@@ -1,0 +1,5 @@
+import type { Area } from '../server/area';
+
+export const tabata = {
+  erase: (userId, { db }) => db.deleteAll('tabataTemplates', { where: [['ownerId', '==', userId]] }),
+} satisfies Area;
