@@ -1,0 +1,24 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { corners, inks, tones, type Ink, type Tone } from '../../constants/theme';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+/** Always decoration: the control or the text beside it carries the meaning. */
+export function Icon({ name, size = 20, ink = 'secondary' }: { name: IconName; size?: number; ink?: Ink }): ReactNode {
+  return <Ionicons name={name} size={size} color={inks[ink]} aria-hidden />;
+}
+
+/** An icon on a tinted square, to lead a row or a card. */
+export function IconTile({ name, tone = 'accent' }: { name: IconName; tone?: Tone }): ReactNode {
+  return (
+    <View style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
+      <Icon name={name} ink={tone === 'accent' ? 'brand' : tone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: 40, height: 40, borderRadius: corners.control, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,31 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { Button, type ButtonProps } from './Button';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'spokenLabel'>;
+}
+
+export function Section({ title, action, children }: Props): ReactNode {
+  return (
+    <Stack gap="sm" style={styles.section}>
+      <Row style={action && styles.withAction}>
+        <Text role="heading" aria-level={2} variant="label" ink="secondary" grow>
+          {title}
+        </Text>
+        {action && <Button {...action} variant="quiet" size="small" />}
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: spacing.xs },
+  // The action keeps its full touch height without pushing the title away from its content.
+  withAction: { marginTop: -spacing.md, marginBottom: -spacing.sm },
+});

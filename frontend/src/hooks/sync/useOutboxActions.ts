@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import type { OutboxEntry } from '@fifthset/domain';
+import { useFeedback } from '../../context/feedback';
+import { useWorkspace } from '../../context/workspace';
+import { useAction, type Action } from '../useAction';
+
+export function useOutboxActions(): { syncNow: Action; discard: Action<[OutboxEntry]> } {
+  const { t } = useTranslation('sync');
+  const { confirm } = useFeedback();
+  const { sync, stores } = useWorkspace();
+  const { outbox } = stores;
+
+  const syncNow = useAction(async () => {
+    for (const { collection, id, refused } of outbox.getState().entries) {
+      if (refused) await outbox.update(collection, id, (entry) => entry && { ...entry, refused: null });
+    }
+    await sync.flush();
+  });
+
+  const discard = useAction(async ({ collection, id }: OutboxEntry) => {
+    const question = {
+      title: t('discardTitle'),
+      message: t('discardMessage'),
+      confirm: t('discard'),
+      destructive: true,
+    };
+    if (await confirm(question)) await outbox.update(collection, id, () => null);
+  });
+
+  return { syncNow, discard };
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { newProfileSchema } from '@fifthset/domain';
+import { Button, Chips, DateInput, Field, Input, Screen, SubmitButton } from '../../components/ui';
+import { useServices } from '../../context/services';
+import { useSignOut } from '../../hooks/account/useSignOut';
+import { useAppForm } from '../../hooks/useAppForm';
+import { useToday } from '../../hooks/useNow';
+import { deviceTimeZone } from '../../utils/dates';
+
+export function FirstRunScreen(): ReactNode {
+  const { t } = useTranslation('account');
+  const { call } = useServices();
+  const signOut = useSignOut();
+  const today = useToday();
+  const roles = newProfileSchema.shape.role.options.map((value) => ({ value, label: t(`roles.${value}`) }));
+
+  const form = useAppForm(newProfileSchema, { displayName: '', timeZone: deviceTimeZone() }, (profile) =>
+    call('completeProfile', profile),
+  );
+
+  return (
+    <Screen
+      title={t('firstRun.title')}
+      actions={<Button variant="quiet" size="small" label={t('signOut.action')} onPress={signOut.run} />}
+      footer={<SubmitButton form={form} size="large" label={t('firstRun.continue')} />}
+    >
+      <Field
+        form={form}
+        name="displayName"
+        as={Input}
+        label={t('firstRun.name')}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <Field
+        form={form}
+        name="birthDate"
+        as={DateInput}
+        label={t('firstRun.birthDate')}
+        hint={t('firstRun.birthDateHint')}
+        max={today}
+      />
+      <Field form={form} name="role" as={Chips} label={t('firstRun.role')} options={roles} />
+    </Screen>
+  );
+}

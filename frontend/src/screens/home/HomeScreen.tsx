@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MINUTE_MS } from '@fifthset/domain';
+import { IconButton, Screen } from '../../components/ui';
+import { useSignedInUser } from '../../context/user';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNow } from '../../hooks/useNow';
+import { firstName } from '../../utils/text';
+import { SyncNotice } from '../sync/SyncNotice';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation('home');
+  const navigation = useAppNavigation();
+  const user = useSignedInUser();
+  const hour = new Date(useNow(10 * MINUTE_MS)).getHours();
+
+  return (
+    <Screen
+      kicker={t(hour < 12 ? 'greeting.morning' : hour < 18 ? 'greeting.afternoon' : 'greeting.evening')}
+      title={firstName(user.displayName)}
+      actions={
+        <>
+          <IconButton
+            variant="raised"
+            icon="calendar-outline"
+            label={t('calendar')}
+            onPress={() => navigation.navigate('Calendar')}
+          />
+          <IconButton
+            variant="raised"
+            icon="settings-outline"
+            label={t('settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+    >
+      <SyncNotice />
+    </Screen>
+  );
+}

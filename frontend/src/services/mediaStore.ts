@@ -1,0 +1,12 @@
+/** A photo or recording on this device, as the picker or the recorder hands it over. */
+export interface MediaFile {
+  uri: string;
+  mimeType: string;
+}
+
+/** Where photos and voice messages are kept. Messages and posts hold only the key. */
+export interface MediaStore {
+  put(key: string, file: MediaFile): Promise<void>;
+  getUrl(key: string): Promise<string>;
+  delete(key: string): Promise<void>;
+}
