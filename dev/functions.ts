@@ -1,0 +1,3 @@
+import { createFunctions } from '@fifthset/backend/src/createFunctions';
+
+export const fifthset = createFunctions({ notifier: null, media: null });

@@ -1,0 +1,20 @@
+import { findOnPath } from './prerequisites';
+import { SetupError } from './processes';
+
+export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'en-GB', timezoneId: 'UTC' };
+
+export function launchOptions() {
+  const executablePath = process.env.CHROMIUM ?? findOnPath('chromium', 'chromium-browser', 'google-chrome');
+  if (!executablePath) throw new SetupError('Chromium is missing. Put it on the PATH, or set CHROMIUM to its path.');
+
+  return {
+    executablePath,
+    args: [
+      // The Firestore SDK pings an outside host after a connection error.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+      '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
+      '--disable-gpu',
+    ],
+  };
+}
