@@ -1,1 +1,3 @@
+export * from './comparison';
 export * from './records';
+export * from './sessionWrite';
