@@ -1,1 +1,4 @@
+export * from './builtIn';
+export * from './library';
 export * from './records';
+export * from './search';

@@ -17,12 +17,13 @@ export const planDaySchema = z.object({
 });
 export type PlanDay = z.infer<typeof planDaySchema>;
 
-export const planItemSchema = workoutItemSchema.extend({
-  dayId: field.id,
-  weeklyStep: z
-    .object({ unit: z.enum(['kg', 'percent', 'reps', 'seconds']), amount: z.number().min(0.25).max(100) })
-    .nullable(),
+export const weeklyStepSchema = z.object({
+  unit: z.enum(['kg', 'percent', 'reps', 'seconds']),
+  amount: z.number().min(0.25).max(100),
 });
+export type WeeklyStep = z.infer<typeof weeklyStepSchema>;
+
+export const planItemSchema = workoutItemSchema.extend({ dayId: field.id, weeklyStep: weeklyStepSchema.nullable() });
 export type PlanItem = z.infer<typeof planItemSchema>;
 
 export const planSchema = z.object({
