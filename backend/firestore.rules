@@ -311,6 +311,14 @@ service cloud.firestore {
 
     // Chat
 
+    // A conversation's lists follow `access` by trigger, a moment late, so `access` has the last word.
+    function belongsIn(chat, access) { return chat.teamId == null || chat.teamId in access.teamIds; }
+
+    function watchesOver(chat) {
+      return signedIn() && me() in chat.wardIds && isGuardianOf(chat.wardIds[me()][0])
+        && belongsIn(chat, stored('access', chat.wardIds[me()][0]));
+    }
+
     match /conversations/{conversationId} {
       allow get: if isAbsent();
       allow read: if signedIn() && (me() in resource.data.memberIds || me() in resource.data.guardianIds);
@@ -318,10 +326,26 @@ service cloud.firestore {
       match /messages/{messageId} {
         function conversation() { return stored('conversations', conversationId); }
 
-        // A guardian's part ends by the clock, on the minor's 18th birthday.
         function takesPart() {
-          return signedIn() && (me() in conversation().memberIds || now() < conversation().guardianUntil.get(me(), 0));
+          let chat = conversation();
+          return signedIn() && ((me() in chat.memberIds && belongsIn(chat, mine())) || watchesOver(chat));
         }
+
+        function isMinor(access) { return now() < access.adultAt; }
+
+        function isSafeWith(access, otherId, other) {
+          return !isMinor(access) || (access.guardianIds.size() > 0 && (isMinor(other) || otherId in access.coachIds));
+        }
+
+        // The domain's `mayTalkDirectly` says the same.
+        function mayTalkDirectly(ids) {
+          let a = stored('access', ids[0]);
+          let b = stored('access', ids[1]);
+          return (isMinor(a) && ids[1] in a.guardianIds) || (isMinor(b) && ids[0] in b.guardianIds)
+            || (a.teamIds.hasAny(b.teamIds) && isSafeWith(a, ids[1], b) && isSafeWith(b, ids[0], a));
+        }
+
+        function isOpen(chat) { return !chat.frozen && (chat.type != 'direct' || mayTalkDirectly(chat.memberIds)); }
 
         function hasItsContent(message) {
           return message.kind == 'text'
@@ -343,12 +367,15 @@ service cloud.firestore {
         }
 
         allow read: if takesPart();
-        allow create: if takesPart() && !conversation().frozen && hasAccount() && isId(messageId) && isNew(incoming());
+        allow create: if takesPart() && isOpen(conversation()) && hasAccount() && isId(messageId) && isNew(incoming());
         allow update: if isMe(resource.data.senderId) && isStripped(incoming());
       }
     }
 
     // Feed
+
+    // Guardians read along, or a small subgroup's feed would be a private line to a minor. A team's chat has its id.
+    function readsFeed(teamId) { return isMember(teamId) || watchesOver(stored('conversations', teamId)); }
 
     function isAuthored(id, fields) {
       let data = incoming();
@@ -363,12 +390,12 @@ service cloud.firestore {
       }
 
       allow get: if isAbsent();
-      allow read: if isMember(resource.data.teamId);
+      allow read: if readsFeed(resource.data.teamId);
       allow create: if isAuthored(postId, ['text', 'mediaKey']) && isValid(incoming());
       allow delete: if isMe(resource.data.authorId);
 
       match /comments/{commentId} {
-        allow read: if isMember(stored('posts', postId).teamId);
+        allow read: if readsFeed(stored('posts', postId).teamId);
         allow create: if isAuthored(commentId, ['postId', 'text']) && isFilled(incoming().text, 1000)
           && incoming().postId == postId && incoming().teamId == stored('posts', postId).teamId;
         allow delete: if isMe(resource.data.authorId);
@@ -385,7 +412,7 @@ service cloud.firestore {
       }
 
       allow get: if isAbsent();
-      allow read: if isMember(resource.data.teamId);
+      allow read: if readsFeed(resource.data.teamId);
       allow create: if isAuthored(pollId, ['question', 'options', 'multi', 'closesAt']) && isValid(incoming());
       allow delete: if isMe(resource.data.authorId);
 
@@ -398,7 +425,7 @@ service cloud.firestore {
             && vote.optionIdx.hasOnly([0, 1, 2, 3, 4, 5][0:poll.options.size()]);
         }
 
-        allow read: if isMember(stored('polls', pollId).teamId);
+        allow read: if readsFeed(stored('polls', pollId).teamId);
         allow create, update: if isMe(userId) && isValidVote(incoming(), stored('polls', pollId));
       }
     }

@@ -51,12 +51,14 @@ export async function startEmulators(
   const logFile = join(folder, 'emulators.log');
   await bundleDevFunctions(site);
   await writeFile(join(folder, 'firebase.json'), JSON.stringify(configFor(site, bind)));
-  if (dataFolder) await mkdir(dataFolder, { recursive: true });
+  // An export replaces its whole folder, so it gets one of its own.
+  const exported = dataFolder && join(dataFolder, 'emulators');
+  if (exported) await mkdir(exported, { recursive: true });
 
   const scratch = await mkdtemp(join(tmpdir(), 'fifthset-'));
   defer(() => rm(scratch, { recursive: true, force: true }));
 
-  const keepData = dataFolder ? ['--import', dataFolder, '--export-on-exit'] : [];
+  const keepData = exported ? ['--import', exported, '--export-on-exit'] : [];
   const cli = spawn(
     'firebase',
     ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT.projectId, ...keepData],
