@@ -1,1 +1,3 @@
+export * from './phases';
 export * from './records';
+export * from './run';

@@ -11,10 +11,12 @@ export const tabataTimingSchema = z.object({
 });
 export type TabataTiming = z.infer<typeof tabataTimingSchema>;
 
-export const tabataTemplateSchema = tabataTimingSchema.extend({
+export const namedTabataSchema = tabataTimingSchema.extend({ name: field.name });
+export type NamedTabata = z.infer<typeof namedTabataSchema>;
+
+export const tabataTemplateSchema = namedTabataSchema.extend({
   id: field.id,
   ownerId: field.id,
-  name: field.name,
   ...field.syncStamp,
 });
 export type TabataTemplate = z.infer<typeof tabataTemplateSchema>;

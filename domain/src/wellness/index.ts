@@ -1,1 +1,3 @@
+export * from './checkIns';
+export * from './pain';
 export * from './records';
