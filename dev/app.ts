@@ -3,10 +3,17 @@ import { Platform } from 'react-native';
 import { createApp } from '@fifthset/frontend/App';
 import { connectFirebase } from '@fifthset/frontend/src/services/firebase';
 import { connectToSite } from '../test/emulator/connectToSite';
-import { PROJECT, siteAt } from '../test/emulator/site';
+import { PROJECT, siteAt, urlOf } from '../test/emulator/site';
+import { deviceNotifier } from './standIns/deviceNotifier';
+import { documentMedia } from './standIns/documentMedia';
+import { sharedMedia } from './standIns/serverClient';
 
 const address = new URL(Platform.OS === 'web' ? window.location.href : String(process.env.EXPO_PUBLIC_DEV_ADDRESS));
 const site = siteAt(address.hostname, Number(address.port));
 const firebase = connectToSite(connectFirebase(PROJECT), site);
 
-registerRootComponent(createApp({ firebase, media: null, notifier: null }));
+const standIns = urlOf(site, 'standIns');
+const media = Platform.OS === 'web' ? sharedMedia(standIns) : documentMedia();
+const notifier = deviceNotifier(standIns, () => firebase.auth.currentUser?.uid);
+
+registerRootComponent(createApp({ firebase, media, notifier }));

@@ -1,3 +1,6 @@
 import { createFunctions } from '@fifthset/backend/src/createFunctions';
+import { pushLog, sharedMedia } from './standIns/serverClient';
 
-export const fifthset = createFunctions({ notifier: null, media: null });
+const standIns = String(process.env.FIFTHSET_STAND_INS);
+
+export const fifthset = createFunctions({ notifier: pushLog(standIns), media: sharedMedia(standIns) });
