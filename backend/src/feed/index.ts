@@ -1,3 +1,9 @@
 import type { Area } from '../server/area';
+import { clearAfterPoll, clearAfterPost, clearAfterTeam, eraseFromFeeds } from './clearAway';
+import { removeComment, removePoll, removePost } from './moderation';
 
-export const feed = {} satisfies Area;
+export const feed = {
+  handlers: { removePost, removeComment, removePoll },
+  reactions: { posts: clearAfterPost, polls: clearAfterPoll, teams: clearAfterTeam },
+  erase: eraseFromFeeds,
+} satisfies Area;

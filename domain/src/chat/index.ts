@@ -1,2 +1,4 @@
 export * from './calls';
+export * from './participants';
 export * from './records';
+export * from './unread';

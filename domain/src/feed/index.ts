@@ -1,2 +1,4 @@
 export * from './calls';
+export * from './polls';
 export * from './records';
+export * from './timeline';
