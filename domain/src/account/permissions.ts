@@ -6,6 +6,7 @@ export function noAccess(userId: string, adultAt: number): Access {
     teamIds: [],
     coachTeamIds: [],
     manageTeamIds: [],
+    clubByTeam: {},
     clubIds: [],
     adminClubIds: [],
     coachesByTeam: {},
@@ -13,6 +14,7 @@ export function noAccess(userId: string, adultAt: number): Access {
     guardianIds: [],
     healthGuardianIds: [],
     adultAt,
+    awaitsAdulthood: false,
   };
 }
 
@@ -30,6 +32,10 @@ export function isCoachOf(access: Access, teamId: string): boolean {
 
 export function isManagerOf(access: Access, teamId: string): boolean {
   return access.manageTeamIds.includes(teamId);
+}
+
+export function isGuardianOf(userId: string, minor: Access, now: number): boolean {
+  return minor.guardianIds.includes(userId) && isMinor(minor, now);
 }
 
 /** Wellness, pain, workouts and load. The rules' `seesHealthOf` says the same. */

@@ -25,6 +25,9 @@ export const accessSchema = z.object({
   teamIds: ids,
   coachTeamIds: ids,
   manageTeamIds: ids,
+  /** For each of `teamIds` that is in a club, that club. */
+  clubByTeam: z.record(field.id, field.id),
+  /** The union of `clubByTeam` and `adminClubIds`. */
   clubIds: ids,
   adminClubIds: ids,
   /** For each team in which this user is an active athlete, its coaches. */
@@ -34,6 +37,8 @@ export const accessSchema = z.object({
   guardianIds: ids,
   healthGuardianIds: ids,
   adultAt: z.int(),
+  /** Until the sweep has dealt with the 18th birthday. Whether someone is a minor is decided by `adultAt` alone. */
+  awaitsAdulthood: z.boolean(),
 });
 export type Access = z.infer<typeof accessSchema>;
 

@@ -1,2 +1,6 @@
+export * from './access';
 export * from './calls';
+export * from './inviteCodes';
 export * from './records';
+export * from './roster';
+export * from './tree';
