@@ -1,0 +1,48 @@
+import { chunks, takesPartIn, unique, type Day, type TeamEvent } from '@fifthset/domain';
+import { inParallel } from '../server/inParallel';
+import type { Reader } from '../server/reader';
+
+/** The most values that Firestore takes in one any-of filter. */
+const ANY_OF = 30;
+
+/** For each athlete, the events that she is expected at: not cancelled, not declined, each once, soonest first. */
+export async function plannedEvents(
+  reader: Reader,
+  athleteIds: readonly string[],
+  from: Day,
+  to: Day,
+): Promise<Map<string, TeamEvent[]>> {
+  const inviting = (list: 'teamIds' | 'inviteeIds', ids: readonly string[]): Promise<TeamEvent[][]> =>
+    inParallel(chunks(ids, ANY_OF), (some) =>
+      reader.list('events', {
+        where: [
+          [list, 'array-contains-any', some],
+          ['date', '>=', from],
+          ['date', '<=', to],
+        ],
+      }),
+    );
+
+  const athletes = await reader.getAll('access', athleteIds);
+  const teamIds = unique(athletes.flatMap((athlete) => athlete.teamIds));
+  const found = (await Promise.all([inviting('teamIds', teamIds), inviting('inviteeIds', athleteIds)])).flat(2);
+  const events = new Map(found.filter(({ cancelled }) => !cancelled).map((event) => [event.id, event]));
+
+  const refusals = await inParallel(chunks([...events.keys()], ANY_OF), (eventIds) =>
+    reader.list('rsvps', {
+      where: [
+        ['eventId', 'in', eventIds],
+        ['answer', '==', 'no'],
+      ],
+    }),
+  );
+  const declined = new Set(refusals.flat().map(({ eventId, userId }) => `${eventId}/${userId}`));
+  const soonestFirst = [...events.values()].sort((a, b) => a.start - b.start);
+
+  return new Map(
+    athletes.map((athlete) => [
+      athlete.id,
+      soonestFirst.filter((event) => takesPartIn(event, athlete) && !declined.has(`${event.id}/${athlete.id}`)),
+    ]),
+  );
+}

@@ -1,0 +1,28 @@
+import { addDays, eventEnd, MINUTE_MS, runsEvent, type TeamEvent } from '@fifthset/domain';
+import { useAccess } from '../../context/user';
+import { useDocument } from '../useDocuments';
+import { useNow, useToday } from '../useNow';
+import { useAttendanceSheets } from './useAttendanceSheets';
+import { useEvents } from './useEvents';
+
+/** With today, the four weeks that the ratio looks at. */
+const DAYS_BACK = 27;
+
+/** A coach's past events at which nobody has been marked, oldest first: of one team and its subgroups, or of all. */
+export function useUnmarkedEvents(teamId?: string): TeamEvent[] {
+  const access = useAccess();
+  const now = useNow(MINUTE_MS);
+  const today = useToday();
+  const from = addDays(today, -DAYS_BACK);
+  const subgroupIds = useDocument('teams', teamId ?? null).data?.subgroupIds ?? [];
+  const events = useEvents(from, today).data;
+  const sheets = useAttendanceSheets(access.coachTeamIds, from, today).data;
+  if (!events || !sheets) return [];
+
+  const teamIds = teamId ? [teamId, ...subgroupIds] : access.coachTeamIds;
+  const marked = new Set(sheets.filter(({ marks }) => Object.keys(marks).length > 0).map(({ id }) => id));
+
+  return events
+    .filter((event) => runsEvent(event, access) && event.hostTeamIds.some((id) => teamIds.includes(id)))
+    .filter((event) => !event.cancelled && eventEnd(event) <= now && !marked.has(event.id));
+}
