@@ -51,7 +51,8 @@ export async function openWorkspace(services: Services, userId: string): Promise
   const { outbox, status } = stores;
   const { queryClient, ...cache } = await openReadCache(storage, (storageError) => status.setState({ storageError }));
 
-  const sync = createSync({ userId, outbox, remote: services.remote, mirror: mirrorOf(queryClient), clock: Date.now });
+  const mirror = mirrorOf(queryClient, stores.justSynced.add);
+  const sync = createSync({ userId, outbox, remote: services.remote, mirror, clock: Date.now });
   const report = (syncError: Error | null): void => status.setState({ syncError });
   const syncing = retrying(sync.flush, report);
   const settingClock = retrying(sync.setClock, report);

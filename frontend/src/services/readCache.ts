@@ -77,7 +77,7 @@ export async function openReadCache(
   };
 }
 
-export function mirrorOf(queryClient: QueryClient): Mirror {
+export function mirrorOf(queryClient: QueryClient, onAbsorb: Mirror['absorb']): Mirror {
   function cached<Name extends CollectionName>(name: Name): [DocumentsKey, Doc<Name>[][]][] {
     const found = queryClient.getQueriesData<Doc<Name>[][]>({ queryKey: ['documents', name] });
     return found.flatMap(([key, lists]) =>
@@ -92,6 +92,7 @@ export function mirrorOf(queryClient: QueryClient): Mirror {
     },
 
     absorb(entry) {
+      onAbsorb(entry);
       for (const name of [entry.collection, 'setLogs'] as const) {
         for (const [key, lists] of cached(name)) {
           const next = key[2].map((lookup, index) => overlay(name, lookup, lists[index] ?? [], [entry]));

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Outbox } from '../types/outbox';
 import type { DeviceStorage } from '../types/storage';
+import { createJustSynced, type JustSynced } from './justSynced';
 import { liveWorkout } from './liveWorkout';
 import { openOutbox } from './outbox';
 import { openPersistedStore, type StoreDefinition } from './persistedStore';
@@ -23,6 +24,7 @@ export interface DeviceStatus {
 
 export interface Stores extends PersistedStores {
   outbox: Outbox;
+  justSynced: JustSynced;
   status: StoreApi<DeviceStatus>;
 }
 
@@ -37,5 +39,5 @@ export async function openStores(storage: DeviceStorage): Promise<Stores> {
       async ([name, definition]) => [name, await openPersistedStore(storage, definition, onSave)] as const,
     ),
   ]);
-  return { ...(Object.fromEntries(persisted) as PersistedStores), outbox, status };
+  return { ...(Object.fromEntries(persisted) as PersistedStores), outbox, justSynced: createJustSynced(), status };
 }
