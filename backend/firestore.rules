@@ -15,7 +15,7 @@ service cloud.firestore {
     function mine() { return stored('access', me()); }
     function hasAccount() { return exists(/databases/$(database)/documents/access/$(me())); }
     function isMember(teamId) { return signedIn() && teamId in mine().teamIds; }
-    function isCoach(teamId) { return signedIn() && teamId in mine().coachTeamIds; }
+    function coachesAny(teamIds) { return signedIn() && teamIds.hasAny(mine().coachTeamIds); }
     function isManager(teamId) { return signedIn() && teamId in mine().manageTeamIds; }
     function ownerOf(id) { return id.split('_')[0]; }
     // Lets a screen tell "this no longer exists" from "you have no access".
@@ -166,12 +166,14 @@ service cloud.firestore {
     }
 
     match /assignmentBatches/{batchId} {
-      allow read: if isMe(resource.data.assignedBy) || (signedIn() && resource.data.teamIds.hasAny(mine().coachTeamIds));
+      allow read: if isMe(resource.data.assignedBy) || coachesAny(resource.data.teamIds);
     }
 
     match /assignments/{assignmentId} {
       allow get: if isAbsent();
-      allow read: if isMe(resource.data.athleteId) || isCoach(resource.data.teamId) || isGuardianOf(resource.data.athleteId);
+      allow read: if isMe(resource.data.athleteId)
+        || coachesAny(resource.data.teamIds)
+        || isGuardianOf(resource.data.athleteId);
     }
 
     match /skips/{assignmentId} {
@@ -279,7 +281,7 @@ service cloud.firestore {
 
     match /attendanceSheets/{eventId} {
       allow get: if isAbsent();
-      allow read: if signedIn() && resource.data.teamIds.hasAny(mine().coachTeamIds);
+      allow read: if coachesAny(resource.data.teamIds);
     }
 
     // Wellness

@@ -64,8 +64,8 @@ export const permissions: Record<CollectionName, Permissions> = {
   },
   assignments: {
     path: 'assignments/assignment',
-    fields: { athleteId: 'owner', teamId: 'team' },
-    ...readBy(WITH_GUARDIAN, ofTeam, ['athleteId', '==', 'owner']),
+    fields: { athleteId: 'owner', teamIds: ['team'] },
+    ...readBy(WITH_GUARDIAN, withTeam, ['athleteId', '==', 'owner']),
   },
   skips: { path: 'skips/assignment', ...derived },
   workingMaxes: { path: 'workingMaxes/owner', fields: { byExercise: {} }, get: HEALTH },
