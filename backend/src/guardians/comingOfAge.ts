@@ -7,13 +7,14 @@ import { saveAcrossTeams } from '../teams/rosters';
 import { revoked } from './links';
 
 async function comeOfAge(db: Database, userId: string): Promise<void> {
+  // An adult gains neither a link nor a pending membership, so these lists need no lock.
   const teamIds = await teamsEverJoined(db, userId);
+  const links = await db.list('guardianLinks', { where: [['minorId', '==', userId]] });
 
   await db.transaction(async (tx) => {
     const access = await tx.get('access', userId);
     if (!access?.awaitsAdulthood) return;
 
-    const links = await tx.list('guardianLinks', { where: [['minorId', '==', userId]] });
     const adult = { ...access, awaitsAdulthood: false, guardianIds: [], healthGuardianIds: [] };
     await saveAcrossTeams(tx, adult, teamIds, (roster) =>
       withStanding(roster, userId, { status: 'active', ...UNAPPROVED }),
