@@ -4,11 +4,9 @@ import { CATEGORIES, type ExerciseInfo } from './records';
 
 export const BUILT_IN_EXERCISES: readonly LibraryExercise[] = CATEGORIES.flatMap((category) =>
   CATALOGUE[category].map(([id, name, measure, cue, traits]) => ({
-    ...newExerciseDetails(name, measure),
+    ...newExerciseDetails(name, measure, category),
     id,
-    category,
     cue,
-    jumpsPerRep: category === 'jump' ? 1 : 0,
     ...traits,
   })),
 );

@@ -1,6 +1,11 @@
+export * from './dayEdits';
 export * from './defaults';
-export * from './duration';
+export { estimateMinutes } from './duration';
+export * from './exerciseUpdates';
+export * from './itemEdits';
+export * from './parseTargetCell';
+export * from './planDraft';
 export * from './records';
-export { supersetLabels } from './supersets';
+export { runsOf, supersetLabels, toggleSuperset } from './supersets';
 export * from './targetsDraft';
 export * from './workoutFor';

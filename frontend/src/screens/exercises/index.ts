@@ -1,1 +1,1 @@
-export {};
+export { ExercisesScreen } from './ExercisesScreen';
