@@ -1,3 +1,38 @@
 import type { Area } from '../../server/area';
+import { adjustAssignment } from './adjustAssignment';
+import { alignBatch } from './alignBatch';
+import { assignPlan } from './assignPlan';
+import { busyDays } from './busyDays';
+import { erase } from './erase';
+import { followMembership, followTeam } from './followTeams';
+import { markLapsed } from './markLapsed';
+import { moveAssignment } from './moveAssignment';
+import { setWorkingMaxes } from './setWorkingMaxes';
+import { skipAssignment, undoSkip } from './skips';
+import { followSession } from './status';
+import { updateUpcoming } from './updateUpcoming';
+import { withdrawAssignment } from './withdrawAssignment';
+import { withdrawPlan } from './withdrawPlan';
 
-export const assignments = {} satisfies Area;
+export const assignments = {
+  handlers: {
+    adjustAssignment,
+    assignPlan,
+    busyDays,
+    moveAssignment,
+    setWorkingMaxes,
+    skipAssignment,
+    undoSkip,
+    updateUpcoming,
+    withdrawAssignment,
+    withdrawPlan,
+  },
+  reactions: {
+    assignmentBatches: ({ id }, context) => alignBatch({ batchId: id }, context),
+    memberships: followMembership,
+    sessions: followSession,
+    teams: followTeam,
+  },
+  sweep: markLapsed,
+  erase,
+} satisfies Area;

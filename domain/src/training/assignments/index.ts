@@ -1,2 +1,7 @@
+export * from './adjustments';
+export * from './alignment';
+export * from './batch';
 export * from './calls';
 export * from './records';
+export * from './schedule';
+export * from './standing';

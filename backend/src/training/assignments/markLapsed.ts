@@ -1,0 +1,25 @@
+import { addDays, DAYS_UNTIL_LAPSED, isAhead, WAITING } from '@fifthset/domain';
+import type { Context } from '../../server/area';
+import { inParallel } from '../../server/inParallel';
+import { dayInZone } from '../../server/zones';
+
+/**
+ * Marks workouts that were missed long ago.
+ *
+ * A phone keeps its open workouts under a query with no date in it, so that tomorrow's offline start finds the same
+ * answer. This flag is what stops that answer from filling up with old ones.
+ */
+export async function markLapsed({ db, now }: Context): Promise<void> {
+  const cutoff = addDays(dayInZone(now, 'UTC'), -DAYS_UNTIL_LAPSED);
+  const { value: old, readAt } = await db.snapshot((reader) =>
+    reader.pick('assignments', [], { where: [...WAITING, ['dueDate', '<', cutoff]] }),
+  );
+
+  await inParallel(old, ({ id }) =>
+    db.publish('assignments', id, {
+      readAt,
+      guard: 'sweptAt',
+      fields: (current) => current && { lapsed: !isAhead(current, cutoff) },
+    }),
+  );
+}

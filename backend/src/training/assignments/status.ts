@@ -1,0 +1,29 @@
+import { outcomeOf, unique } from '@fifthset/domain';
+import type { Reaction } from '../../server/area';
+import type { Database } from '../../server/database';
+
+/** Derives an assignment's status from its athlete's sessions and skip. Anyone else's session naming it is ignored. */
+export async function publishStatus(db: Database, assignmentId: string, athleteId: string): Promise<void> {
+  const { value, readAt } = await db.snapshot(async (reader) => ({
+    skip: await reader.get('skips', assignmentId),
+    sessions: await reader.pick('sessions', ['status', 'date', 'totals'], {
+      where: [
+        ['athleteId', '==', athleteId],
+        ['assignmentId', '==', assignmentId],
+      ],
+    }),
+  }));
+
+  await db.publish('assignments', assignmentId, {
+    readAt,
+    fields: (current) => (current?.athleteId === athleteId ? outcomeOf(current, value.sessions, value.skip) : null),
+  });
+}
+
+export const followSession: Reaction<'sessions'> = async ({ before, after }, { db }) => {
+  const session = after ?? before;
+  if (!session) return;
+
+  const assignmentIds = unique([before, after].flatMap((side) => side?.assignmentId ?? []));
+  await Promise.all(assignmentIds.map((id) => publishStatus(db, id, session.athleteId)));
+};
