@@ -7,6 +7,7 @@ import type { TeamRefusal } from './teams/calls';
 import type { AssignmentRefusal } from './training/assignments/calls';
 
 export type RefusalCode =
+  | 'futureDate'
   | 'invalidInput'
   | 'noConnection'
   | 'notAllowed'

@@ -23,5 +23,12 @@ export const email = z.string().trim().toLowerCase().min(1).max(254).pipe(z.emai
 /** Made with `newOwnedId`, so that nobody can attach, and then have deleted, another's file. */
 export const mediaKey = id;
 
+/** A day that has begun. A browser's date field turns a year typed as 27 into 0027, so that is refused too. */
+export function pastDay(today: string): typeof day {
+  return day
+    .refine((value) => value >= '2000-01-01')
+    .refine((value) => value <= today, { params: { refusal: 'futureDate' } });
+}
+
 /** Carried by every record that travels through the outbox. */
 export const syncStamp = { updatedAt: instant, writeId: id };
