@@ -1,0 +1,41 @@
+import { memo, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import type { SetCell, SetRowActions } from '../../types/workouts';
+import { Input } from '../ui';
+import { setColumns } from './setColumns';
+
+interface Props extends SetCell {
+  setName: string;
+  text: string;
+  optional: boolean;
+  invalid: boolean;
+  actions: SetRowActions;
+  ref: Ref<TextInput> | undefined;
+}
+
+export const SetValueInput = memo(function SetValueInput(props: Props): ReactNode {
+  const { setName, text, optional, invalid, actions, ref, ...cell } = props;
+  const { t } = useTranslation('workouts');
+
+  return (
+    <View style={cell.name === 'reps' ? setColumns.reps : setColumns.value}>
+      <Input
+        ref={ref}
+        cell
+        hideLabel
+        label={t('set.field', { set: setName, value: t(`set.values.${cell.name}`) })}
+        placeholder={optional ? t('set.none') : undefined}
+        inputMode={cell.name === 'reps' ? 'numeric' : 'decimal'}
+        selectTextOnFocus
+        maxLength={12}
+        maxFontSizeMultiplier={1.3}
+        invalid={invalid}
+        value={text}
+        onChange={(typed) => actions.type(cell, typed)}
+        onFocus={() => actions.focus(cell)}
+        onBlur={() => actions.blur(cell)}
+      />
+    </View>
+  );
+});
