@@ -1,4 +1,15 @@
-import { MAX_ITEMS_PER_WORKOUT, MAX_SETS_PER_WORKOUT, readTypedValue, rowNumber, setValueSchemas, sum, untickedSets, type PlacedRow, type SetValueName, type WorkoutLog } from '@fifthset/domain';
+import {
+  MAX_ITEMS_PER_WORKOUT,
+  MAX_SETS_PER_WORKOUT,
+  readTypedValue,
+  rowNumber,
+  setValueSchemas,
+  sum,
+  untickedSets,
+  type PlacedRow,
+  type SetValueName,
+  type WorkoutLog,
+} from '@fifthset/domain';
 import { i18n } from '../i18n';
 import type { Message } from '../types/feedback';
 import { problemWith } from './errors';

@@ -10,8 +10,6 @@ import { isRowComplete, readRow } from './values';
 
 /** After this long without a tick, the athlete has most likely gone home and forgotten to finish. */
 const FORGOTTEN_AFTER_MS = 30 * MINUTE_MS;
-/** Anything earlier is a slip in the year. */
-const EARLIEST_DAY = '2000-01-01';
 
 export const workoutRatingSchema = z.object({
   rpe: field.rating,
@@ -31,8 +29,8 @@ const pastWorkoutSchema = workoutRatingSchema.extend({
 export type PastWorkout = z.infer<typeof pastWorkoutSchema>;
 
 /** The form of a workout that is corrected, or logged afterwards. */
-export function pastWorkoutUpTo(today: Day, outOfRange: string): z.ZodType<PastWorkout, PastWorkout> {
-  return pastWorkoutSchema.extend({ date: field.day.refine((day) => day >= EARLIEST_DAY && day <= today, outOfRange) });
+export function pastWorkoutUpTo(today: Day): z.ZodType<PastWorkout, PastWorkout> {
+  return pastWorkoutSchema.extend({ date: field.pastDay(today) });
 }
 
 /** The minutes up to now or, when the last tick is long ago, up to that tick. */
@@ -72,10 +70,7 @@ export function firstFaultyRow({ items }: WorkoutLog): PlacedRow | undefined {
 
 export function eventsDuring(events: readonly TeamEvent[], startedAt: number, durationMin: number): TeamEvent[] {
   return events.filter(
-    (event) =>
-      !event.cancelled &&
-      event.start < startedAt + durationMin * MINUTE_MS &&
-      startedAt < eventEnd(event),
+    (event) => !event.cancelled && event.start < startedAt + durationMin * MINUTE_MS && startedAt < eventEnd(event),
   );
 }
 

@@ -36,7 +36,9 @@ export function DockStatus({ title, detail, shareDone, timer, now }: Props): Rea
             {title}
           </Text>
           <Text variant="heading" ink={leadIn > 0 ? 'caution' : 'main'} numberOfLines={1}>
-            {leadIn > 0 ? t(timer?.hold?.secondSide ? 'dock.switchSides' : 'dock.getReady', { seconds: leadIn }) : detail}
+            {leadIn > 0
+              ? t(timer?.hold?.secondSide ? 'dock.switchSides' : 'dock.getReady', { seconds: leadIn })
+              : detail}
           </Text>
         </Stack>
         {timer && (

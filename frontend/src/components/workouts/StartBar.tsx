@@ -39,7 +39,12 @@ export function StartBar({ workout, when, onStart, onOpenDetails }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingRight: spacing.xs, borderRadius: corners.large, backgroundColor: colors.accent, boxShadow: shadows.card },
+  bar: {
+    paddingRight: spacing.xs,
+    borderRadius: corners.large,
+    backgroundColor: colors.accent,
+    boxShadow: shadows.card,
+  },
   start: {
     flex: 1,
     flexDirection: 'row',

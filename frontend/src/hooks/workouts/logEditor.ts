@@ -34,9 +34,7 @@ const t = i18n.getFixedT(null, 'workouts');
 type LogChange = (log: WorkoutLog) => WorkoutLog;
 
 export type EditorSheet =
-  | { kind: 'add' }
-  | { kind: 'exercise' | 'swap' | 'rest'; itemId: string }
-  | { kind: 'set'; key: RowKey };
+  { kind: 'add' } | { kind: 'exercise' | 'swap' | 'rest'; itemId: string } | { kind: 'set'; key: RowKey };
 
 /** Where a log is kept: on the device for the live workout, and in memory for a correction. */
 export interface LogSource {

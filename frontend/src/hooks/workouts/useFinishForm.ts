@@ -45,7 +45,7 @@ export function useFinishForm(workout: OpenWorkout): FinishForm {
     await sync.save(workoutWrite(store.getState().log, { ...workout, ...rating, eventId, athleteId: userId }));
     navigation.dispatch((state) => {
       const routes = [...state.routes.slice(0, 1), { name: 'Summary', params: { sessionId: workout.id } }];
-      return CommonActions.reset({ index: 1, routes });
+      return CommonActions.reset({ ...state, index: 1, routes });
     });
     store.setState(liveWorkout.initial);
   }
@@ -54,7 +54,11 @@ export function useFinishForm(workout: OpenWorkout): FinishForm {
   const { subscribe } = form;
   useEffect(
     () =>
-      subscribe({ name: 'note', formState: { values: true }, callback: ({ values }) => store.setState({ note: values.note }) }),
+      subscribe({
+        name: 'note',
+        formState: { values: true },
+        callback: ({ values }) => store.setState({ note: values.note }),
+      }),
     [subscribe, store],
   );
 

@@ -62,7 +62,7 @@ export function usePastWorkoutForm(saved: SessionDetail | null): PastWorkoutForm
     const workout = saved?.session ?? { ...openWorkout(userId, source, Date.now() - HOUR_MS), rpe: null, note: '' };
     return { ...workout, rpe: workout.rpe ?? undefined, time: formatTime(workout.startedAt), setsChanged: false };
   });
-  const form = useAppForm(pastWorkoutUpTo(today, t('edit.dateOutOfRange')), initial, save);
+  const form = useAppForm(pastWorkoutUpTo(today), initial, save);
   useDiscardGuard(form);
 
   const { control, setValue } = form;
@@ -74,7 +74,7 @@ export function usePastWorkoutForm(saved: SessionDetail | null): PastWorkoutForm
   const [date, time] = useWatch({ control, name: ['date', 'time'] });
   // Left alone, the start stays the same instant, also for an athlete who has since crossed into another zone.
   const startedAt = date === initial.date && time === initial.time ? initial.startedAt : localInstant(date, time);
-  const events = useEventsAround(date <= today ? (field.day.safeParse(date).data ?? today) : today);
+  const events = useEventsAround(field.pastDay(today).safeParse(date).data ?? today);
 
   async function save(values: PastWorkout): Promise<void> {
     if (!editor.checkSets()) return;

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { currentSets, type Session, type SetLog } from '@fifthset/domain';
 import type { Loadable } from '../../types/loadable';
-import { allLoaded, mapLoadable } from '../loadables';
+import { mapLoadable } from '../loadables';
 import { useDocument, useDocuments } from '../useDocuments';
 
 export interface SessionDetail {
@@ -18,9 +18,10 @@ export function useSession(sessionId: string | null): Loadable<SessionDetail | n
     // With no sets to wait for, an unsynced activity opens without a connection.
     if (!found.data?.items.length) return mapLoadable(found, (session) => session && { session, sets: [] });
 
-    return mapLoadable(
-      allLoaded({ session: found, sets: stored }),
-      ({ session, sets }) => session && { session, sets: currentSets(session, sets) },
-    );
+    const session = found.data;
+    const detail = mapLoadable(stored, (sets) => ({ session, sets: currentSets(session, sets) }));
+    // A correction reaches the two listeners one after the other. In between, the session would seem to have no sets.
+    const setsOnTheirWay = detail.data?.sets.length === 0 && session.exerciseIds.length > 0;
+    return setsOnTheirWay ? { ...detail, data: undefined } : detail;
   }, [found, stored]);
 }

@@ -5,6 +5,8 @@ import { useStore } from 'zustand';
 import { DateInput, Field, Input, RecordView, Row, Screen, Stack, SubmitButton } from '../../components/ui';
 import { RatingFields } from '../../components/workouts/RatingFields';
 import { spacing } from '../../constants/theme';
+import { useSignedInUser } from '../../context/user';
+import { mapLoadable } from '../../hooks/loadables';
 import { useToday } from '../../hooks/useNow';
 import { usePastWorkoutForm } from '../../hooks/workouts/usePastWorkoutForm';
 import { useSession, type SessionDetail } from '../../hooks/workouts/useSession';
@@ -56,7 +58,10 @@ function PastWorkoutEditor({ saved }: { saved: SessionDetail | null }): ReactNod
 
 function Correction({ sessionId }: { sessionId: string }): ReactNode {
   const { t } = useTranslation('workouts');
-  const detail = useSession(sessionId);
+  const user = useSignedInUser();
+  const detail = mapLoadable(useSession(sessionId), (found) =>
+    found?.session.athleteId === user.id && found.session.kind === 'workout' ? found : null,
+  );
   // The form works on the version that it opened with, whatever arrives from another device meanwhile.
   const [opened, setOpened] = useState(detail.data);
   if (!opened && detail.data) setOpened(detail.data);

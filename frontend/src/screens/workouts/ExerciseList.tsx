@@ -87,7 +87,9 @@ export function ExerciseList({ editor, header, footer }: Props): ReactNode {
         renderItem={renderItem}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          live ? <EmptyState icon="barbell-outline" title={t('live.noExercises')} text={t('live.noExercisesHelp')} /> : null
+          live ? (
+            <EmptyState icon="barbell-outline" title={t('live.noExercises')} text={t('live.noExercisesHelp')} />
+          ) : null
         }
         ListFooterComponent={
           <Stack gap="lg">

@@ -16,5 +16,7 @@ export function SessionSyncNotice({ sessionId }: { sessionId: string }): ReactNo
   const state = useSyncState('sessions', sessionId);
   const review = { label: t('sync:review'), onPress: (): void => navigation.navigate('Sync') };
 
-  return <Notice {...LOOKS[state]} text={t(`summary.sync.${state}`)} action={state === 'refused' ? review : undefined} />;
+  return (
+    <Notice {...LOOKS[state]} text={t(`summary.sync.${state}`)} action={state === 'refused' ? review : undefined} />
+  );
 }

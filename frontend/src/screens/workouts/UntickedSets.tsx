@@ -15,5 +15,7 @@ export function UntickedSets({ editor }: { editor: LogEditor }): ReactNode {
 
   const canTick = countTicks(tickRemaining(log)).done > countTicks(log).done;
   const tickAll = { label: t('finish.tickAll'), onPress: (): void => editor.change(tickRemaining) };
-  return <Notice tone="caution" text={unticked.title} detail={unticked.message} action={canTick ? tickAll : undefined} />;
+  return (
+    <Notice tone="caution" text={unticked.title} detail={unticked.message} action={canTick ? tickAll : undefined} />
+  );
 }

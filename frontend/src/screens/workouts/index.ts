@@ -1,1 +1,4 @@
-export {};
+export { EditSessionScreen } from './EditSessionScreen';
+export { FinishWorkoutScreen } from './FinishWorkoutScreen';
+export { LiveWorkoutScreen } from './LiveWorkoutScreen';
+export { SummaryScreen } from './SummaryScreen';
