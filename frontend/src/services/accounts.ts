@@ -1,12 +1,16 @@
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
+  sendEmailVerification,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
   signOut,
   type Auth,
+  type User,
 } from 'firebase/auth';
-import { isRefusal, type Credentials } from '@fifthset/domain';
+import { isRefusal, Refusal, type Credentials } from '@fifthset/domain';
 import type { DeviceStorage } from '../types/storage';
 import { fromFirebase, rethrow } from './firebaseErrors';
 
@@ -20,10 +24,21 @@ export interface Accounts {
   signUp(credentials: Credentials): Promise<unknown>;
   signOut(): Promise<void>;
   resetPassword(email: string): Promise<void>;
+  /** Proves to the server that the owner is at the device now. */
+  signInAgain(credentials: Credentials): Promise<unknown>;
+  sendVerification(): Promise<void>;
+  /** Whether the server will take the user's address as verified. */
+  isEmailVerified(): Promise<boolean>;
 }
 
 export function createAccounts(auth: Auth, storage: DeviceStorage): Accounts {
   let current: string | null = null;
+
+  async function asUser<T>(work: (user: User) => Promise<T>): Promise<T> {
+    await auth.authStateReady();
+    if (!auth.currentUser) throw new Refusal('signedOut');
+    return work(auth.currentUser).catch(rethrow);
+  }
 
   return {
     currentUserId: () => current,
@@ -53,6 +68,20 @@ export function createAccounts(auth: Auth, storage: DeviceStorage): Accounts {
       sendPasswordResetEmail(auth, email).catch((error: unknown) => {
         // An unknown address gets the same answer as a known one, so the form can't be used to find members.
         if (!isRefusal(fromFirebase(error), 'wrongCredentials')) rethrow(error);
+      }),
+
+    signInAgain: ({ email, password }) =>
+      asUser((user) => reauthenticateWithCredential(user, EmailAuthProvider.credential(email, password))),
+    sendVerification: () => asUser(sendEmailVerification),
+
+    isEmailVerified: () =>
+      asUser(async (user) => {
+        if ((await user.getIdTokenResult()).claims.email_verified === true) return true;
+
+        await user.reload();
+        // Rules and Functions go by the token, which would otherwise lag by up to an hour.
+        if (user.emailVerified) await user.getIdToken(true);
+        return user.emailVerified;
       }),
   };
 }

@@ -1,1 +1,2 @@
-export {};
+export { GuardianHomeScreen } from './GuardianHomeScreen';
+export { GuardiansScreen } from './GuardiansScreen';

@@ -1,1 +1,4 @@
-export {};
+export { ClubScreen } from './ClubScreen';
+export { JoinScreen } from './JoinScreen';
+export { TeamScreen } from './TeamScreen';
+export { TeamsScreen } from './TeamsScreen';
