@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { newProfileSchema } from '@fifthset/domain';
 import { Button, Chips, DateInput, Field, Input, Screen, SubmitButton } from '../../components/ui';
 import { useServices } from '../../context/services';
+import { useOpeningInvite } from '../../hooks/account/useOpeningInvite';
 import { useSignOut } from '../../hooks/account/useSignOut';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useToday } from '../../hooks/useNow';
 import { deviceTimeZone } from '../../utils/dates';
+import { GuardianEmailField } from './GuardianEmailField';
+
+const AS_GUARDIAN = { role: 'athlete', guardianFirst: true } as const;
 
 export function FirstRunScreen(): ReactNode {
   const { t } = useTranslation('account');
@@ -15,9 +19,13 @@ export function FirstRunScreen(): ReactNode {
   const today = useToday();
   const roles = newProfileSchema.shape.role.options.map((value) => ({ value, label: t(`roles.${value}`) }));
 
-  const form = useAppForm(newProfileSchema, { displayName: '', timeZone: deviceTimeZone() }, (profile) =>
-    call('completeProfile', profile),
-  );
+  const defaults = {
+    displayName: '',
+    timeZone: deviceTimeZone(),
+    ...(useOpeningInvite() === 'guardian' && AS_GUARDIAN),
+  };
+  const form = useAppForm(newProfileSchema, defaults, (profile) => call('completeProfile', profile));
+  const asGuardian = form.formState.defaultValues?.guardianFirst;
 
   return (
     <Screen
@@ -38,10 +46,15 @@ export function FirstRunScreen(): ReactNode {
         name="birthDate"
         as={DateInput}
         label={t('firstRun.birthDate')}
-        hint={t('firstRun.birthDateHint')}
+        hint={t(asGuardian ? 'firstRun.ownBirthDateHint' : 'firstRun.birthDateHint')}
         max={today}
       />
-      <Field form={form} name="role" as={Chips} label={t('firstRun.role')} options={roles} />
+      {!asGuardian && (
+        <>
+          <Field form={form} name="role" as={Chips} label={t('firstRun.role')} options={roles} />
+          <GuardianEmailField form={form} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -4,8 +4,9 @@ import { MIN_PASSWORD_LENGTH, signInSchema, signUpSchema } from '@fifthset/domai
 import { Brand } from '../../components/account/Brand';
 import { EmailInput } from '../../components/account/EmailInput';
 import { PasswordInput } from '../../components/account/PasswordInput';
-import { Button, Field, Screen, Segmented, SubmitButton } from '../../components/ui';
+import { Button, Field, Notice, Screen, Segmented, SubmitButton } from '../../components/ui';
 import { useServices } from '../../context/services';
+import { useOpeningInvite } from '../../hooks/account/useOpeningInvite';
 import { useAppForm } from '../../hooks/useAppForm';
 import { PasswordResetSheet } from './PasswordResetSheet';
 
@@ -14,6 +15,7 @@ const MODES = ['signIn', 'signUp'] as const;
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation('account');
   const { accounts } = useServices();
+  const invite = useOpeningInvite();
   const [mode, setMode] = useState<(typeof MODES)[number]>('signIn');
   const [resetting, setResetting] = useState(false);
   const isNew = mode === 'signUp';
@@ -27,6 +29,7 @@ export function WelcomeScreen(): ReactNode {
   return (
     <Screen>
       <Brand />
+      {invite && <Notice tone="accent" icon="mail-open-outline" text={t(`welcome.invited.${invite}`)} />}
       <Segmented
         options={MODES.map((value) => ({ value, label: t(`welcome.${value}`) }))}
         value={mode}

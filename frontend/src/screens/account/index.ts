@@ -1,1 +1,3 @@
-export {};
+export { DeleteAccountScreen } from './DeleteAccountScreen';
+export { ProfileScreen } from './ProfileScreen';
+export { SettingsScreen } from './SettingsScreen';
