@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { CrashBoundary } from '../components/ui';
 import { colors } from '../constants/theme';
 import { useDeviceRegistration } from '../hooks/account/useDeviceRegistration';
+import { useDeviceTimeZone } from '../hooks/account/useDeviceTimeZone';
 import type { Routes } from '../types/routes';
 import { deferredScreen, useDeferredScreens } from './deferredScreens';
 import { MainTabs } from './MainTabs';
@@ -44,6 +45,7 @@ export function RootStack(): ReactNode {
   const [painted, setPainted] = useState(false);
   useDeferredScreens(painted);
   useDeviceRegistration();
+  useDeviceTimeZone();
 
   useEffect(
     () => () => {

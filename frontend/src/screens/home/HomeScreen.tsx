@@ -6,7 +6,12 @@ import { useSignedInUser } from '../../context/user';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
 import { firstName } from '../../utils/text';
+import { UnreadChatsSection } from '../chat/UnreadChatsSection';
+import { GuardianSection } from '../guardians/GuardianSection';
+import { MinorSection } from '../guardians/MinorSection';
 import { SyncNotice } from '../sync/SyncNotice';
+import { TodayWorkoutSection } from '../workouts/TodayWorkoutSection';
+import { NextStepsSection } from './NextStepsSection';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
@@ -36,6 +41,11 @@ export function HomeScreen(): ReactNode {
       }
     >
       <SyncNotice />
+      <MinorSection />
+      <GuardianSection />
+      <NextStepsSection />
+      <TodayWorkoutSection />
+      <UnreadChatsSection />
     </Screen>
   );
 }
