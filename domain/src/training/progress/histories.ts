@@ -1,16 +1,10 @@
-import { groupBy, roundTo, sum } from '../../common';
+import { daysBetween, groupBy, roundTo, sum } from '../../common';
 import { isWorkingSet, setValuesSchema, volumeOf } from '../sets';
 import type { LoggedSet, Session } from '../workouts/records';
 import type { ExerciseHistory, ExerciseResult } from './records';
 
-type Dated = Pick<ExerciseResult, 'date' | 'startedAt'>;
-
-export function oldestFirst(a: Dated, b: Dated): number {
-  return Date.parse(a.date) - Date.parse(b.date) || a.startedAt - b.startedAt;
-}
-
-function inOrder(a: ExerciseResult, b: ExerciseResult): number {
-  return oldestFirst(a, b) || (a.sessionId < b.sessionId ? -1 : 1);
+function oldestFirst(a: ExerciseResult, b: ExerciseResult): number {
+  return daysBetween(b.date, a.date) || a.startedAt - b.startedAt || (a.sessionId < b.sessionId ? -1 : 1);
 }
 
 /** One result for each exercise in which a finished session has a working set. */
@@ -33,7 +27,7 @@ export function joinHistories(parts: readonly ExerciseHistory[]): ExerciseHistor
   const entries = parts.flatMap(({ exercise, results }) => results.map((result) => ({ exercise, result })));
   const joined = new Map<string, ExerciseHistory>();
 
-  for (const { exercise, result } of entries.sort((a, b) => inOrder(a.result, b.result))) {
+  for (const { exercise, result } of entries.sort((a, b) => oldestFirst(a.result, b.result))) {
     const results = joined.get(exercise.id)?.results ?? [];
     results.push(result);
     joined.set(exercise.id, { exercise, results });

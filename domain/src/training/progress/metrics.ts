@@ -37,7 +37,9 @@ export function bestPoint(exercise: ExerciseInfo, metric: Metric, points: readon
   );
 }
 
-function valueOfSet({ measure }: ExerciseInfo, metric: Exclude<Metric, 'volumeKg'>, set: SetValues): number {
+/** Zero when the set has no value in the metric. */
+export function valueOfSet({ measure }: ExerciseInfo, metric: Exclude<Metric, 'volumeKg'>, set: SetValues): number {
+  if (!MEASURE_METRICS[measure].includes(metric)) return 0;
   if (metric === 'oneRepMaxKg') return set.reps ? estimateOneRepMax(set.weightKg ?? 0, set.reps) : 0;
   // Under a bar, more reps at a lighter weight are no achievement.
   if (metric === 'reps' && measure === 'weightReps' && set.weightKg) return 0;
@@ -57,6 +59,5 @@ function pointOf(exercise: ExerciseInfo, metric: Metric, result: ExerciseResult)
 
 /** One point for each workout that has a value in the metric, oldest first. */
 export function metricPoints({ exercise, results }: ExerciseHistory, metric: Metric): MetricPoint[] {
-  if (!MEASURE_METRICS[exercise.measure].includes(metric)) return [];
   return results.flatMap((result) => pointOf(exercise, metric, result) ?? []);
 }

@@ -1,16 +1,19 @@
 import { useMemo } from 'react';
-import { recordsByExercise, type ExerciseRecord } from '@fifthset/domain';
+import { recordsByExercise, type ExerciseHistory, type ExerciseRecord } from '@fifthset/domain';
 import { useSignedInUser } from '../../context/user';
 import type { Loadable } from '../../types/loadable';
 import { mapLoadable } from '../loadables';
 import { useDocuments } from '../useDocuments';
 import { useHistories } from './useHistories';
 
-/** Last time's sets and the bests, by exercise id. A user's own are kept on the device and include unsynced work. */
-export function useExerciseRecords(athleteId: string): Loadable<Record<string, ExerciseRecord>> {
+/** The server's records alone. A user's own are kept on the device. With no athlete, nothing is read. */
+export function useStoredRecords(athleteId: string | null): Loadable<ExerciseHistory[]> {
   const keep = athleteId === useSignedInUser().id;
-  const stored = useDocuments('exerciseRecords', { where: [['athleteId', '==', athleteId]] }, { keep });
-  const histories = useHistories(athleteId, stored);
+  return useDocuments('exerciseRecords', athleteId ? { where: [['athleteId', '==', athleteId]] } : null, { keep });
+}
 
+/** Last time's sets and the bests, by exercise id, unsynced workouts included. */
+export function useExerciseRecords(athleteId: string): Loadable<Record<string, ExerciseRecord>> {
+  const histories = useHistories(athleteId, useStoredRecords(athleteId));
   return useMemo(() => mapLoadable(histories, recordsByExercise), [histories]);
 }

@@ -1,1 +1,4 @@
-export {};
+export { ActivityScreen } from './ActivityScreen';
+export { ExportScreen } from './ExportScreen';
+export { HistoryScreen } from './HistoryScreen';
+export { ProgressScreen } from './ProgressScreen';
