@@ -1,4 +1,12 @@
-import { attendanceSheetOf, attended, participationIn, Refusal, takesPartIn, withMarks } from '@fifthset/domain';
+import {
+  attendanceSheetOf,
+  attended,
+  markSchemaFor,
+  participationIn,
+  Refusal,
+  takesPartIn,
+  withMarks,
+} from '@fifthset/domain';
 import type { Handler } from '../server/area';
 import { dayInZone } from '../server/zones';
 import { eventRunBy } from './changeEvents';
@@ -17,7 +25,7 @@ export const markAttendance: Handler<'markAttendance'> = async ({ eventId, marks
     if (event.cancelled) throw new Refusal('eventCancelled');
     if (invited.length < marks.length) throw new Refusal('notInvited');
     if (there.length > 0 && dayInZone(now, event.timeZone) < event.date) throw new Refusal('attendanceTooEarly');
-    if (there.some(({ minutes }) => (minutes ?? 0) > event.durationMin)) throw new Refusal('minutesOverDuration');
+    if (!markSchemaFor(event).array().safeParse(there).success) throw new Refusal('minutesOverDuration');
 
     const sheet = await tx.get('attendanceSheets', eventId);
     const ratings = new Map((await tx.getAll('participations', keys)).map(({ userId, rpe }) => [userId, rpe]));

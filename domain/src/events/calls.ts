@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { field } from '../common';
-import { eventSchema, participationSchema } from './records';
+import { eventSchema, participationSchema, type TeamEvent } from './records';
 
 export type EventRefusal =
   | 'attendanceTaken'
@@ -44,6 +44,11 @@ export const eventWeeksSchema = z.int().min(1).max(MAX_WEEKS);
 
 const markSchema = participationSchema.pick({ userId: true, attendance: true, minutes: true });
 export type AttendanceMark = z.infer<typeof markSchema>;
+
+/** Nobody takes part for longer than the event lasts. */
+export function markSchemaFor({ durationMin }: TeamEvent): typeof markSchema {
+  return markSchema.extend({ minutes: z.int().min(1).max(durationMin).nullable() });
+}
 
 /** With `following`, the later events of its weekly repeat change too. */
 const eventChangeSchema = z.object({ eventId: field.id, following: z.boolean().default(false) });

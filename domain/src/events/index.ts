@@ -1,4 +1,5 @@
 export * from './attendance';
+export * from './calendar';
 export * from './calls';
 export * from './participation';
 export * from './records';

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { addDays, chunks, mondayOf, type Day, type Filter, type TeamEvent } from '@fifthset/domain';
+import { addDays, chunks, isRefusal, mondayOf, type Day, type Filter, type TeamEvent } from '@fifthset/domain';
 import { useAccess } from '../../context/user';
 import type { Loadable } from '../../types/loadable';
 import { mapLoadable } from '../loadables';
-import { useDocumentUnion } from '../useDocuments';
+import { useDocument, useDocumentUnion } from '../useDocuments';
 import type { ReadOptions } from '../useLookups';
 import { useToday } from '../useNow';
 
@@ -45,4 +45,11 @@ export function useCurrentEvents(): Loadable<TeamEvent[]> {
       ]),
     [thisWeek, nextWeek, today],
   );
+}
+
+/** One event. With no signal, a current one still opens from the device, for its time and place. */
+export function useEvent(eventId: string): Loadable<TeamEvent | null> {
+  const event = useDocument('events', eventId);
+  const kept = useCurrentEvents().data?.find(({ id }) => id === eventId);
+  return kept && isRefusal(event.error, 'noConnection') ? { ...event, data: kept, error: null } : event;
 }
