@@ -7,8 +7,10 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
 import { firstName } from '../../utils/text';
 import { UnreadChatsSection } from '../chat/UnreadChatsSection';
+import { TodayEventsSection } from '../events/TodayEventsSection';
 import { GuardianSection } from '../guardians/GuardianSection';
 import { MinorSection } from '../guardians/MinorSection';
+import { RecentWorkoutsSection } from '../progress/RecentWorkoutsSection';
 import { SyncNotice } from '../sync/SyncNotice';
 import { TodayWorkoutSection } from '../workouts/TodayWorkoutSection';
 import { NextStepsSection } from './NextStepsSection';
@@ -45,7 +47,9 @@ export function HomeScreen(): ReactNode {
       <GuardianSection />
       <NextStepsSection />
       <TodayWorkoutSection />
+      <TodayEventsSection />
       <UnreadChatsSection />
+      <RecentWorkoutsSection />
     </Screen>
   );
 }
