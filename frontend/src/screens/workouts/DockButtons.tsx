@@ -61,8 +61,8 @@ export function DockButtons({ editor, onFinish }: { editor: LogEditor; onFinish:
 
   return (
     <Row>
-      {buttons[phase]().map((button) => (
-        <Button key={button.label} flex={1} size="small" {...button} />
+      {buttons[phase]().map((button, position) => (
+        <Button key={position} flex={1} size="small" {...button} />
       ))}
     </Row>
   );

@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { DateInput, Field, Input, RecordView, Row, Screen, Stack, SubmitButton } from '../../components/ui';
+import { DateInput, Field, Input, RecordView, Row, Screen, SubmitButton } from '../../components/ui';
 import { RatingFields } from '../../components/workouts/RatingFields';
-import { spacing } from '../../constants/theme';
 import { useSignedInUser } from '../../context/user';
 import { mapLoadable } from '../../hooks/loadables';
 import { useToday } from '../../hooks/useNow';
@@ -36,14 +34,14 @@ function PastWorkoutEditor({ saved }: { saved: SessionDetail | null }): ReactNod
       <ExerciseList
         editor={editor}
         header={
-          <Stack gap="lg" style={styles.header}>
+          <>
             {!saved && blank && <DueAssignments onPick={fillFrom} />}
             <Field form={form} name="name" as={Input} label={t('edit.name')} />
             <Row top>
               <Field form={form} name="date" as={DateInput} grow label={t('edit.date')} max={today} />
               <Field form={form} name="time" as={DateInput} mode="time" label={t('edit.time')} />
             </Row>
-          </Stack>
+          </>
         }
         footer={
           <>
@@ -78,5 +76,3 @@ export function EditSessionScreen({ route }: ScreenProps<'EditSession'>): ReactN
   const sessionId = route.params?.sessionId;
   return sessionId ? <Correction key={sessionId} sessionId={sessionId} /> : <PastWorkoutEditor saved={null} />;
 }
-
-const styles = StyleSheet.create({ header: { paddingBottom: spacing.lg } });

@@ -6,6 +6,7 @@ import {
   changeLogItem,
   findLogItem,
   findRow,
+  MAX_ITEMS_PER_WORKOUT,
   removeLogRow,
   swapLogItem,
   toggleWarmUp,
@@ -76,6 +77,7 @@ function RestSheet({ editor, onClose, itemId }: SheetProps & { itemId: string })
 export function EditorSheets({ editor, lastSets }: { editor: LogEditor; lastSets: LastSets }): ReactNode {
   const { t } = useTranslation('workouts');
   const sheet = useStore(editor.view, (view) => view.sheet);
+  const room = MAX_ITEMS_PER_WORKOUT - editor.store.getState().log.items.length;
   const onClose = (): void => editor.openSheet(null);
 
   function add(exercises: LibraryExercise[]): void {
@@ -90,7 +92,7 @@ export function EditorSheets({ editor, lastSets }: { editor: LogEditor; lastSets
 
   switch (sheet?.kind) {
     case 'add':
-      return <ExercisePicker multiple onPick={add} onClose={onClose} />;
+      return <ExercisePicker multiple room={room} onPick={add} onClose={onClose} />;
     case 'swap':
       return <ExercisePicker onPick={(picked) => swap(sheet.itemId, picked)} onClose={onClose} />;
     case 'exercise':

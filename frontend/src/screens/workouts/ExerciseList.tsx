@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { useStore } from 'zustand';
@@ -44,7 +44,7 @@ const Entry = memo(function Entry({ editor, itemId, ...card }: EntryProps): Reac
 
 interface Props {
   editor: LogEditor;
-  header?: ReactElement;
+  header?: ReactNode;
   footer: ReactNode;
 }
 
@@ -58,6 +58,7 @@ export function ExerciseList({ editor, header, footer }: Props): ReactNode {
     store,
     useShallow(({ log }) => log.items.map(({ id }) => id)),
   );
+  const hideSteppers = (): void => editor.view.setState({ cell: null });
 
   useEffect(
     () =>
@@ -85,14 +86,14 @@ export function ExerciseList({ editor, header, footer }: Props): ReactNode {
         data={itemIds}
         keyExtractor={String}
         renderItem={renderItem}
-        ListHeaderComponent={header}
+        ListHeaderComponent={header ? <Stack gap="lg" onFocus={hideSteppers} style={styles.header}>{header}</Stack> : null}
         ListEmptyComponent={
           live ? (
             <EmptyState icon="barbell-outline" title={t('live.noExercises')} text={t('live.noExercisesHelp')} />
           ) : null
         }
         ListFooterComponent={
-          <Stack gap="lg">
+          <Stack gap="lg" onFocus={hideSteppers}>
             <Button
               variant={live && itemIds.length === 0 ? 'primary' : 'secondary'}
               icon="add"
@@ -114,4 +115,4 @@ export function ExerciseList({ editor, header, footer }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 }, entry: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({ frame: { flex: 1 }, header: { paddingBottom: spacing.lg }, entry: { paddingBottom: spacing.md } });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { countTicks, currentRow, findRow, readRow } from '@fifthset/domain';
+import { countTicks, currentRow, findRow, MINUTE_MS, readRow } from '@fifthset/domain';
 import { DockStatus } from '../../components/workouts/DockStatus';
 import { useNow } from '../../hooks/useNow';
 import type { LogEditor } from '../../hooks/workouts/logEditor';
@@ -15,9 +15,9 @@ const CLOCK_STEP_MS = 250;
 
 function Status({ editor }: { editor: LogEditor }): ReactNode {
   const { t } = useTranslation('workouts');
-  const now = useNow(CLOCK_STEP_MS);
   const log = useStore(editor.store, (state) => state.log);
   const cell = useStore(editor.view, (view) => view.cell);
+  const now = useNow(log.timer ? CLOCK_STEP_MS : MINUTE_MS);
 
   const { done, total } = countTicks(log);
   const state = { timer: log.timer, now, shareDone: done / total };
