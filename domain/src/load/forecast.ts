@@ -1,4 +1,5 @@
 import { addDays, type Day } from '../common';
+import type { AthleteLoad } from './athleteLoad';
 import type { Outlook } from './calls';
 import type { LoadSource, LoadSummary } from './records';
 import {
@@ -47,6 +48,12 @@ export function forecast(history: LoadHistory, planned: readonly PlannedLoad[], 
     if (firstLoadOn === null || date < firstLoadOn) firstLoadOn = date;
   }
   return workloadSeries({ firstLoadOn, days }, today, lastForecastDay(today));
+}
+
+/** The forecast as far as something is planned. Beyond that it would only show the ratio falling for want of a plan. */
+export function plannedWorkloads(load: AthleteLoad, planned: Outlook['planned']): DayWorkload[] {
+  const open = stillPlanned(planned, Object.values(load.sources).flat());
+  return forecast(load, open, load.today).filter(({ day }) => open.some(({ date }) => date >= day));
 }
 
 /** The highest ratio, on the first day that reaches it. */

@@ -20,6 +20,8 @@ export const loadSourceSchema = z.object({
   fulfils: z.array(field.id),
   /** The sessions that were this event, and count instead of it. */
   replacedBy: z.array(field.id),
+  /** A session's own stamp, by which a device tells whether its copy is the newer one. */
+  updatedAt: field.instant.optional(),
 });
 export type LoadSource = z.infer<typeof loadSourceSchema>;
 

@@ -14,15 +14,16 @@ export const SESSION_LOAD_FIELDS = [
   'totals',
   'assignmentId',
   'eventId',
+  'updatedAt',
 ] as const;
 
 /** Null for a session that is not finished, which adds no load. */
 export function sessionSource(session: Pick<Session, 'id' | (typeof SESSION_LOAD_FIELDS)[number]>): LoadSource | null {
-  const { id, kind, name, status, rpe, durationMin, load, totals, assignmentId, eventId } = session;
+  const { id, kind, name, status, rpe, durationMin, load, totals, assignmentId, eventId, updatedAt } = session;
   if (status !== 'finished' || rpe === null) return null;
 
   const fulfils = [assignmentId, eventId].filter((planned) => planned !== null);
-  return { id, kind, name, rpe, minutes: durationMin, load, jumps: totals.jumps, estimate: false, fulfils, replacedBy: [] };
+  return { id, kind, name, rpe, minutes: durationMin, load, jumps: totals.jumps, estimate: false, fulfils, replacedBy: [], updatedAt };
 }
 
 export function eventSource(participation: Participation, replacedBy: string[]): LoadSource {
@@ -65,8 +66,10 @@ export function dailyLoadOf(athleteId: string, date: Day, sources: LoadSource[])
  */
 export function withSessions(
   stored: readonly DailyLoad[],
-  writes: readonly { id: string; record: Session | null }[],
+  versions: readonly { id: string; updatedAt: number; record: Session | null }[],
 ): DailyLoad[] {
+  const stamps = new Map(stored.flatMap(({ sources }) => sources.map(({ id, updatedAt }) => [id, updatedAt])));
+  const writes = versions.filter(({ id, updatedAt }) => updatedAt >= (stamps.get(id) ?? 0));
   const written = new Set(writes.map(({ id }) => id));
   const finished = writes.flatMap(({ record }) => (record?.status === 'finished' ? [record] : []));
   const byEvent = groupBy(finished, ({ eventId }) => eventId);

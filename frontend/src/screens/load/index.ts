@@ -1,1 +1,3 @@
-export {};
+export { AlertsScreen } from './AlertsScreen';
+export { AthleteLoadScreen } from './AthleteLoadScreen';
+export { LoadScreen } from './LoadScreen';

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRatio } from '@fifthset/domain';
+import { explainBand } from '../../components/load/bands';
+import { IconTile, ListRow, RowGroup, Section, Text } from '../../components/ui';
+import { useCoachBoard } from '../../hooks/load/useCoachBoard';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+const MOST_SHOWN = 3;
+
+export function FlaggedAthletesSection(): ReactNode {
+  const { t } = useTranslation('load');
+  const navigation = useAppNavigation();
+  const flagged = useCoachBoard().data?.filter(({ band }) => band === 'high') ?? [];
+  if (flagged.length === 0) return null;
+
+  return (
+    <Section title={t('bands.high')} action={{ label: t('alerts.title'), onPress: () => navigation.navigate('Alerts') }}>
+      <RowGroup>
+        {flagged.slice(0, MOST_SHOWN).map(({ id, summary, today, ratio }) => (
+          <ListRow
+            key={id}
+            title={summary.name}
+            detail={explainBand(summary, today)}
+            leading={<IconTile name="warning-outline" tone="danger" />}
+            trailing={
+              <Text variant="heading" ink="danger">
+                {ratio !== null && formatRatio(ratio)}
+              </Text>
+            }
+            chevron={false}
+            onPress={() => navigation.navigate('AthleteLoad', { athleteId: id })}
+          />
+        ))}
+        {flagged.length > MOST_SHOWN && (
+          <ListRow
+            title={t('home.more', { athletes: flagged.length - MOST_SHOWN })}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Load' })}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
