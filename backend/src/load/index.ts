@@ -2,12 +2,12 @@ import type { Area } from '../server/area';
 import { inParallel } from '../server/inParallel';
 import { announceNotice } from './announceNotice';
 import { forecastLoad } from './forecastLoad';
-import { followCoaches, followParticipation, followSession, followTimeZone } from './reactions';
+import { followCoaches, followParticipation, followSession, followProfile } from './reactions';
 import { recomputeLoad } from './recompute';
 
 export const load = {
   handlers: { forecastLoad },
-  reactions: { sessions: followSession, participations: followParticipation, users: followTimeZone, access: followCoaches },
+  reactions: { sessions: followSession, participations: followParticipation, users: followProfile, access: followCoaches },
   announcers: { inbox: announceNotice },
 
   /** The ratio can rise with no write, when a heavy day leaves the chronic window at the athlete's midnight. */

@@ -23,8 +23,9 @@ export const followParticipation: Reaction<'participations'> = async (change, co
   await recomputeLoad(counted[0].userId, context, { dates: counted.map(({ date }) => date), eventIds: [] });
 };
 
-export const followTimeZone: Reaction<'users'> = async ({ id, before, after }, context) => {
-  if (before && after && before.timeZone !== after.timeZone) await recomputeLoad(id, context);
+export const followProfile: Reaction<'users'> = async ({ id, before, after }, context) => {
+  if (!before || !after) return;
+  if (before.displayName !== after.displayName || before.timeZone !== after.timeZone) await recomputeLoad(id, context);
 };
 
 /** A former coach loses the notices about an athlete, and a new one is told of an episode that is under way. */

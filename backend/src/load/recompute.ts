@@ -8,7 +8,7 @@ import {
   workload,
   type DailyLoad,
   type Day,
-  type LoadHistory,
+  type LoadSummary,
 } from '@fifthset/domain';
 import type { Context } from '../server/area';
 import type { Reader } from '../server/reader';
@@ -22,7 +22,7 @@ export interface Touched {
 }
 
 interface Derived {
-  history: LoadHistory & { asOf: Day; dayEndsAt: number };
+  history: Pick<LoadSummary, 'name' | 'timeZone' | 'firstLoadOn' | 'days' | 'dayEndsAt'> & { asOf: Day };
   touchedDays: DailyLoad[];
 }
 
@@ -49,6 +49,8 @@ async function derive(read: Reader, athleteId: string, touched: Touched, now: nu
 
   return {
     history: {
+      name: user.displayName,
+      timeZone: user.timeZone,
       firstLoadOn,
       days: Object.fromEntries(recent.map(({ date }) => [date, dayOf(date).load])),
       asOf: today,

@@ -1,4 +1,5 @@
 import { addDays, DAY_MS, localDay, type Day } from '../common';
+import { compareNames } from '../teams/tree';
 import type { LoadSummary } from './records';
 import { ACUTE_DAYS, workload, type LoadHistory, type Workload } from './workload';
 
@@ -24,7 +25,14 @@ export function boardRows(summaries: readonly LoadSummary[], now: number): Board
       const today = athleteToday(summary, now);
       return { id: summary.id, summary, today, ...workload(summary, today) };
     })
-    .sort((a, b) => (b.ratio ?? -1) - (a.ratio ?? -1) || b.acute - a.acute || a.summary.name.localeCompare(b.summary.name));
+    .sort((a, b) => (b.ratio ?? -1) - (a.ratio ?? -1) || b.acute - a.acute || compareNames(a.summary.name, b.summary.name));
+}
+
+/** The athletes whose names hold every typed word, whatever the case and the accents. */
+export function searchBoard(rows: readonly BoardRow[], typed: string): BoardRow[] {
+  const plain = (text: string): string => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase();
+  const words = plain(typed).match(/\S+/g) ?? [];
+  return rows.filter(({ summary }) => words.every((word) => plain(summary.name).includes(word)));
 }
 
 /** How the ratio has moved since a week ago. Null unless there was one then and is one now. */

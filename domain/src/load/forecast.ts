@@ -1,4 +1,5 @@
 import { addDays, type Day } from '../common';
+import { compareNames } from '../teams/tree';
 import type { AthleteLoad } from './athleteLoad';
 import type { Outlook } from './calls';
 import type { LoadSource, LoadSummary } from './records';
@@ -102,6 +103,6 @@ export function pushedUpFirst(a: AthleteForecast, b: AthleteForecast): number {
   return (
     Number(b.pushedUp) - Number(a.pushedUp) ||
     (b.withPlan?.ratio ?? -1) - (a.withPlan?.ratio ?? -1) ||
-    a.summary.name.localeCompare(b.summary.name)
+    compareNames(a.summary.name, b.summary.name)
   );
 }

@@ -1,5 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { searchBoard } from '@fifthset/domain';
 import { AthleteLoadRow } from '../../components/load/AthleteLoadRow';
 import { BandCounts } from '../../components/load/BandCounts';
 import { Button, Chips, IconButton, Input, QueryList, Screen, type EmptyStateProps } from '../../components/ui';
@@ -24,7 +25,7 @@ export function CoachBoard(): ReactNode {
 
   const teamId = access.coachTeamIds.find((id) => id === chosenTeamId);
   const squad = mapLoadable(useCoachBoard(), (rows) => rows.filter(({ summary }) => !teamId || summary.teamIds.includes(teamId)));
-  const found = mapLoadable(squad, (rows) => rows.filter(({ summary }) => matchesSearch(summary.name, typed)));
+  const found = mapLoadable(squad, (rows) => searchBoard(rows, typed));
   const open = useCallback((athleteId: string) => navigation.navigate('AthleteLoad', { athleteId }), [navigation]);
 
   const empty: EmptyStateProps = typed
