@@ -16,7 +16,10 @@ const USAGE = 'Usage: npm run replay -- FILE --until YYYY-MM-DD [--ratios FILE] 
 function readOptions(): { file: string; until: Day; ratios?: string; dates?: DateOrder } {
   const text = { type: 'string' } as const;
   try {
-    const { positionals, values } = parseArgs({ allowPositionals: true, options: { until: text, ratios: text, dates: text } });
+    const { positionals, values } = parseArgs({
+      allowPositionals: true,
+      options: { until: text, ratios: text, dates: text },
+    });
     const [file, ...others] = positionals;
     const { ratios, dates } = values;
     const until = field.day.safeParse(values.until).data;
@@ -65,7 +68,9 @@ function compare(board: BoardRow[], published: { athlete: string; ratio: number 
 script(async () => {
   const { file, until, ratios, dates } = readOptions();
   const log = readFile(file, (text) => readTrainingLog(text, dates));
-  const published = ratios ? readFile(ratios, (text) => readRatios(text, dates)).filter(({ date }) => date === until) : null;
+  const published = ratios
+    ? readFile(ratios, (text) => readRatios(text, dates)).filter(({ date }) => date === until)
+    : null;
   for (const reason of log.refused) console.log(`Refused. ${reason}`);
 
   const athletes = toReplay(log.trainings, until);

@@ -17,12 +17,20 @@ export function readTrainingLog(text: string, order?: DateOrder): { trainings: T
   const trainings: Training[] = [];
   const refused: string[] = [];
 
-  for (const { line, athlete, date, ...typed } of readTable(text, { rpe: /\brpe\b/, minutes: /^(duration|min(ute)?s?)\b/ }, order)) {
+  for (const { line, athlete, date, ...typed } of readTable(
+    text,
+    { rpe: /\brpe\b/, minutes: /^(duration|min(ute)?s?)\b/ },
+    order,
+  )) {
     const rpe = field.rating.safeParse(parseDecimal(typed.rpe)).data;
     const minutes = field.minutes.safeParse(parseDecimal(typed.minutes.replace(/min$/i, ''))).data;
 
-    if (!rpe) refused.push(`Line ${line}: RPE "${typed.rpe}" is not a whole number from 1 to ${field.rating.maxValue}.`);
-    else if (!minutes) refused.push(`Line ${line}: "${typed.minutes}" minutes is not a whole number from 1 to ${field.minutes.maxValue}.`);
+    if (!rpe)
+      refused.push(`Line ${line}: RPE "${typed.rpe}" is not a whole number from 1 to ${field.rating.maxValue}.`);
+    else if (!minutes)
+      refused.push(
+        `Line ${line}: "${typed.minutes}" minutes is not a whole number from 1 to ${field.minutes.maxValue}.`,
+      );
     else trainings.push({ athlete, date, rpe, minutes });
   }
   return { trainings, refused };
@@ -46,5 +54,7 @@ export function toReplay(trainings: readonly Training[], until: Day): Map<string
   const oldestFirst = trainings.filter(({ date }) => date <= until).sort((a, b) => a.date.localeCompare(b.date));
   const byAthlete = [...groupBy(oldestFirst, ({ athlete }) => athlete)];
 
-  return new Map(byAthlete.map(([athlete, own]) => [athlete, own.filter(({ date }, index) => index === 0 || date >= from)]));
+  return new Map(
+    byAthlete.map(([athlete, own]) => [athlete, own.filter(({ date }, index) => index === 0 || date >= from)]),
+  );
 }

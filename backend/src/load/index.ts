@@ -7,7 +7,12 @@ import { recomputeLoad } from './recompute';
 
 export const load = {
   handlers: { forecastLoad },
-  reactions: { sessions: followSession, participations: followParticipation, users: followProfile, access: followCoaches },
+  reactions: {
+    sessions: followSession,
+    participations: followParticipation,
+    users: followProfile,
+    access: followCoaches,
+  },
   announcers: { inbox: announceNotice },
 
   /** The ratio can rise with no write, when a heavy day leaves the chronic window at the athlete's midnight. */

@@ -2,7 +2,9 @@ import { unique } from '@fifthset/domain';
 import type { Change, Reaction } from '../server/area';
 import { recomputeLoad } from './recompute';
 
-function sidesOf<Name extends 'sessions' | 'participations'>(change: Change<Name>): NonNullable<Change<Name>['after']>[] {
+function sidesOf<Name extends 'sessions' | 'participations'>(
+  change: Change<Name>,
+): NonNullable<Change<Name>['after']>[] {
   return [change.before, change.after].flatMap((side) => (side ? [side] : []));
 }
 
@@ -37,6 +39,8 @@ export const followCoaches: Reaction<'access'> = async ({ id: athleteId, before,
   const { db } = context;
   const summary = await db.get('loadSummaries', athleteId);
   const former = changed.filter((coachId) => !summary?.coachIds.includes(coachId));
-  await Promise.all(former.map((parentId) => db.deleteAll('inbox', { parentId, where: [['athleteId', '==', athleteId]] })));
+  await Promise.all(
+    former.map((parentId) => db.deleteAll('inbox', { parentId, where: [['athleteId', '==', athleteId]] })),
+  );
   if (summary?.episode) await recomputeLoad(athleteId, context);
 };

@@ -30,7 +30,10 @@ async function derive(read: Reader, athleteId: string, touched: Touched, now: nu
   const [user, summary, linked] = await Promise.all([
     read.get('users', athleteId),
     read.get('loadSummaries', athleteId),
-    read.getAll('participations', touched.eventIds.map((eventId) => [eventId, athleteId] as const)),
+    read.getAll(
+      'participations',
+      touched.eventIds.map((eventId) => [eventId, athleteId] as const),
+    ),
   ]);
   if (!user || !summary) return null;
 
@@ -45,7 +48,8 @@ async function derive(read: Reader, athleteId: string, touched: Touched, now: nu
   ]);
 
   const byDate = groupBy([...recent, ...older], ({ date }) => date);
-  const dayOf = (date: Day): DailyLoad => dailyLoadOf(athleteId, date, byDate.get(date)?.map(({ source }) => source) ?? []);
+  const dayOf = (date: Day): DailyLoad =>
+    dailyLoadOf(athleteId, date, byDate.get(date)?.map(({ source }) => source) ?? []);
 
   return {
     history: {

@@ -25,12 +25,18 @@ export function boardRows(summaries: readonly LoadSummary[], now: number): Board
       const today = athleteToday(summary, now);
       return { id: summary.id, summary, today, ...workload(summary, today) };
     })
-    .sort((a, b) => (b.ratio ?? -1) - (a.ratio ?? -1) || b.acute - a.acute || compareNames(a.summary.name, b.summary.name));
+    .sort(
+      (a, b) => (b.ratio ?? -1) - (a.ratio ?? -1) || b.acute - a.acute || compareNames(a.summary.name, b.summary.name),
+    );
 }
 
 /** The athletes whose names hold every typed word, whatever the case and the accents. */
 export function searchBoard(rows: readonly BoardRow[], typed: string): BoardRow[] {
-  const plain = (text: string): string => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase();
+  const plain = (text: string): string =>
+    text
+      .normalize('NFD')
+      .replace(/[\u0300-\u036f]/g, '')
+      .toLowerCase();
   const words = plain(typed).match(/\S+/g) ?? [];
   return rows.filter(({ summary }) => words.every((word) => plain(summary.name).includes(word)));
 }

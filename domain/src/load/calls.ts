@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { field } from '../common';
+import { MAX_ATHLETES_PER_CALL } from '../training/assignments/calls';
 import { loadSummarySchema } from './records';
-
-const MAX_FORECAST_ATHLETES = 1000;
 
 /** An athlete's load so far and what is planned for her. Plans and events carry no title, as they may be another team's. */
 const outlookSchema = z.object({
@@ -15,7 +14,7 @@ export type Outlook = z.infer<typeof outlookSchema>;
 
 export const loadCalls = {
   forecastLoad: {
-    input: z.object({ athleteIds: z.array(field.id).max(MAX_FORECAST_ATHLETES) }),
+    input: z.object({ athleteIds: z.array(field.id).max(MAX_ATHLETES_PER_CALL) }),
     output: z.array(outlookSchema),
   },
 };

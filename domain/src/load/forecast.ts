@@ -3,14 +3,7 @@ import { compareNames } from '../teams/tree';
 import type { AthleteLoad } from './athleteLoad';
 import type { Outlook } from './calls';
 import type { LoadSource, LoadSummary } from './records';
-import {
-  ACUTE_DAYS,
-  daysUntilRatio,
-  workloadSeries,
-  type Band,
-  type DayWorkload,
-  type LoadHistory,
-} from './workload';
+import { ACUTE_DAYS, daysUntilRatio, workloadSeries, type Band, type DayWorkload, type LoadHistory } from './workload';
 
 /** Today is the first of them. */
 export const FORECAST_DAYS = 28;

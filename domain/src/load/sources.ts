@@ -23,7 +23,19 @@ export function sessionSource(session: Pick<Session, 'id' | (typeof SESSION_LOAD
   if (status !== 'finished' || rpe === null) return null;
 
   const fulfils = [assignmentId, eventId].filter((planned) => planned !== null);
-  return { id, kind, name, rpe, minutes: durationMin, load, jumps: totals.jumps, estimate: false, fulfils, replacedBy: [], updatedAt };
+  return {
+    id,
+    kind,
+    name,
+    rpe,
+    minutes: durationMin,
+    load,
+    jumps: totals.jumps,
+    estimate: false,
+    fulfils,
+    replacedBy: [],
+    updatedAt,
+  };
 }
 
 export function eventSource(participation: Participation, replacedBy: string[]): LoadSource {

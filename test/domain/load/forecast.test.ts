@@ -12,7 +12,11 @@ test('doing exactly what was planned gives exactly the forecast', () => {
       const lived: Record<number, number> = {};
       const train = (daysAgo: number, load: number) => (lived[daysAgo] = (lived[daysAgo] ?? 0) + load);
       for (const [daysAgo, load] of past) train(daysAgo, load);
-      const expected = forecast(summaryOf(lived), plan.map(([offset, load]) => ({ date: inDays(offset), load })), TODAY);
+      const expected = forecast(
+        summaryOf(lived),
+        plan.map(([offset, load]) => ({ date: inDays(offset), load })),
+        TODAY,
+      );
 
       const actual = dayRange(TODAY, inDays(27)).map((day, index) => {
         for (const [offset, load] of plan) if (offset === index) train(-offset, load);

@@ -10,4 +10,5 @@ export function summaryOf(loads: Record<number, number>, name = 'Ida'): LoadSumm
   return { ...emptyLoadSummary(user), days, firstLoadOn: Object.keys(days).sort()[0] ?? null };
 }
 
-export const withSums = (acute: number, total: number, name?: string) => summaryOf({ 0: acute, 27: total - acute }, name);
+export const withSums = (acute: number, total: number, name?: string) =>
+  summaryOf({ 0: acute, 27: total - acute }, name);

@@ -19,5 +19,7 @@ test.skipIf(!folder)('workload agrees with all 13,463 ratios that SoccerMon publ
   const published = readRatios(read('published-acwr.csv'));
   expect(refused).toHaveLength(3);
   expect(published).toHaveLength(13_463);
-  expect(published.filter(({ athlete, date, ratio }) => !agrees(workload(histories[athlete]!, date).ratio, ratio))).toEqual([]);
+  expect(
+    published.filter(({ athlete, date, ratio }) => !agrees(workload(histories[athlete]!, date).ratio, ratio)),
+  ).toEqual([]);
 });

@@ -29,8 +29,14 @@ test('a session counts at once, and once only when the server has counted it too
 });
 
 test('a correction moves the load, and a deletion removes it', () => {
-  expect(view(withSessions(counted, [version(3, { date: ago(1), rpe: 6 })])).days).toEqual({ [ago(1)]: 240, [TODAY]: 0 });
-  expect(athleteLoad(withSessions(counted, [deletion(3)]), TODAY, TODAY)).toMatchObject({ days: { [TODAY]: 0 }, firstLoadOn: null });
+  expect(view(withSessions(counted, [version(3, { date: ago(1), rpe: 6 })])).days).toEqual({
+    [ago(1)]: 240,
+    [TODAY]: 0,
+  });
+  expect(athleteLoad(withSessions(counted, [deletion(3)]), TODAY, TODAY)).toMatchObject({
+    days: { [TODAY]: 0 },
+    firstLoadOn: null,
+  });
 });
 
 test('a version older than the server’s changes nothing', () => {
@@ -43,7 +49,14 @@ test('a session that the server is still moving between two days counts once', (
 });
 
 test('a workout replaces its event, which counts again when the workout goes', () => {
-  const lift = { eventId: 'lift', title: 'Lift', rpe: null, plannedIntensity: 6, minutes: 90, load: 540 } as Participation;
+  const lift = {
+    eventId: 'lift',
+    title: 'Lift',
+    rpe: null,
+    plannedIntensity: 6,
+    minutes: 90,
+    load: 540,
+  } as Participation;
   const linked = withSessions([dailyLoadOf('ida', ago(1), [eventSource(lift, [])])], [version(1, { eventId: 'lift' })]);
 
   expect(weekTotals(view(linked), 2).map(({ load }) => load)).toEqual([0, 280]);
@@ -52,7 +65,10 @@ test('a workout replaces its event, which counts again when the workout goes', (
 });
 
 test('an assignment that an unsynced session has done is no longer planned', () => {
-  const planned = [{ id: 'monday', date: TODAY, load: 300 }, { id: 'tuesday', date: ago(-1), load: 100 }];
+  const planned = [
+    { id: 'monday', date: TODAY, load: 300 },
+    { id: 'tuesday', date: ago(-1), load: 100 },
+  ];
   const load = view(withSessions([], [version(1, { assignmentId: 'monday' })]));
   expect(plannedWorkloads(load, planned).map(({ acute }) => acute)).toEqual([280, 380]);
 });

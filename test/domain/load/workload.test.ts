@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { athleteToday, baselineCaveat, boardRows, daysUntilRatio, formatRatio, ratioTrend, searchBoard, workload } from '@fifthset/domain';
+import {
+  athleteToday,
+  baselineCaveat,
+  boardRows,
+  daysUntilRatio,
+  formatRatio,
+  ratioTrend,
+  searchBoard,
+  workload,
+} from '@fifthset/domain';
 import { summaryOf, TODAY, withSums } from './histories';
 
 test.each([
@@ -18,7 +27,11 @@ test.each([
 });
 
 test('a shown ratio is in its true band, and within 0.01 of the truth', () => {
-  const nearLimit = [fc.integer({ min: 100, max: 40_000 }), fc.constantFrom(0.8, 1.3, 1.5), fc.integer({ min: -3, max: 3 })] as const;
+  const nearLimit = [
+    fc.integer({ min: 100, max: 40_000 }),
+    fc.constantFrom(0.8, 1.3, 1.5),
+    fc.integer({ min: -3, max: 3 }),
+  ] as const;
   fc.assert(
     fc.property(...nearLimit, (total, limit, nudge) => {
       const { ratio, band } = workload(withSums(Math.round((total * limit) / 4) + nudge, total), TODAY);
@@ -59,12 +72,19 @@ test.each([
 test('today is the athlete’s, however old her summary is', () => {
   const inLosAngeles = { ...summaryOf({}), asOf: TODAY, dayEndsAt: Date.parse('2027-08-10T07:00:00Z') };
   const at = (time: string) => athleteToday(inLosAngeles, Date.parse(time));
-  expect(['2027-08-10T06:59Z', '2027-08-10T07:00Z', '2027-08-13T06:00Z'].map(at)).toEqual([TODAY, '2027-08-10', '2027-08-12']);
+  expect(['2027-08-10T06:59Z', '2027-08-10T07:00Z', '2027-08-13T06:00Z'].map(at)).toEqual([
+    TODAY,
+    '2027-08-10',
+    '2027-08-12',
+  ]);
 });
 
 test('the board puts the highest ratio first and no ratio last, and finds a name without its accents', () => {
   const summaries = [summaryOf({ 0: 900 }, 'Ada'), withSums(0, 4000, 'Bea'), withSums(2400, 6000, 'Zoë Marín')];
-  const rows = boardRows(summaries.map((summary) => ({ ...summary, asOf: TODAY, dayEndsAt: 1 })), 0);
+  const rows = boardRows(
+    summaries.map((summary) => ({ ...summary, asOf: TODAY, dayEndsAt: 1 })),
+    0,
+  );
 
   expect(rows.map(({ id }) => id)).toEqual(['Zoë Marín', 'Bea', 'Ada']);
   expect(searchBoard(rows, ' MARIN zoe')).toEqual([rows[0]]);

@@ -14,7 +14,11 @@ export function AcuteChronicCard({ past }: { past: readonly DayWorkload[] }): Re
         label={t('balance.title')}
         series={[
           { label: t('balance.acute'), points: past.map(({ day, acute }) => ({ day, value: acute })) },
-          { label: t('balance.chronic'), tone: 'neutral', points: past.map(({ day, chronic }) => ({ day, value: chronic })) },
+          {
+            label: t('balance.chronic'),
+            tone: 'neutral',
+            points: past.map(({ day, chronic }) => ({ day, value: chronic })),
+          },
         ]}
         range={[0]}
         format={formatLoad}

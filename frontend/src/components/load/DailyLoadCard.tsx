@@ -45,11 +45,21 @@ export function DailyLoadCard({ load: { sources, today }, from, openerOf }: Prop
     <ChartCard title={t('day.title')} explanation={t('day.explanation')}>
       <BarChart label={t('day.title')} series={series} selected={chosen} onSelect={setPicked} />
       <Row style={styles.stepper}>
-        <IconButton icon="chevron-back" label={t('day.previous')} disabled={chosen <= from} onPress={() => setPicked(addDays(chosen, -1))} />
+        <IconButton
+          icon="chevron-back"
+          label={t('day.previous')}
+          disabled={chosen <= from}
+          onPress={() => setPicked(addDays(chosen, -1))}
+        />
         <Text variant="strong" aria-live="polite" center grow>
           {t('day.total', { day: formatRelativeDay(chosen, today), load: formatLoad(totalLoad(parts)) })}
         </Text>
-        <IconButton icon="chevron-forward" label={t('day.next')} disabled={chosen >= today} onPress={() => setPicked(addDays(chosen, 1))} />
+        <IconButton
+          icon="chevron-forward"
+          label={t('day.next')}
+          disabled={chosen >= today}
+          onPress={() => setPicked(addDays(chosen, 1))}
+        />
       </Row>
       <View>
         {parts.map((source) => (

@@ -26,7 +26,8 @@ const ZONES = [
   ['high', BAND_LIMITS.caution, Infinity],
 ] as const;
 
-const ratios = (series: readonly DayWorkload[]): ChartPoint[] => series.map(({ day, ratio }) => ({ day, value: ratio }));
+const ratios = (series: readonly DayWorkload[]): ChartPoint[] =>
+  series.map(({ day, ratio }) => ({ day, value: ratio }));
 
 interface Props {
   load: AthleteLoad;
@@ -59,7 +60,11 @@ export function RatioCard({ load, past, planned }: Props): ReactNode {
         <Notice
           tone={BAND_TONES[peak.band]}
           icon="calendar-outline"
-          text={t('ratio.peak', { ratio: formatRatio(peak.ratio), day: formatDay(peak.day, 'long'), band: t(`bands.${peak.band}`) })}
+          text={t('ratio.peak', {
+            ratio: formatRatio(peak.ratio),
+            day: formatDay(peak.day, 'long'),
+            band: t(`bands.${peak.band}`),
+          })}
         />
       )}
       {!peak && (planned.data || offline) && (

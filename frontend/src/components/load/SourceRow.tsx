@@ -22,7 +22,10 @@ export function SourceRow({ source, onPress }: { source: LoadSource; onPress?: (
   return (
     <ListRow
       {...row}
-      detail={joinFacts(t(estimate ? 'day.planned' : 'day.rated', { rpe, minutes }), jumps > 0 && t('day.jumps', { count: jumps }))}
+      detail={joinFacts(
+        t(estimate ? 'day.planned' : 'day.rated', { rpe, minutes }),
+        jumps > 0 && t('day.jumps', { count: jumps }),
+      )}
       trailing={
         <Stack gap="none" style={styles.load}>
           <Text variant="strong">{formatLoad(load)}</Text>

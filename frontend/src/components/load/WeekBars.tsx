@@ -36,6 +36,12 @@ export function WeekBars({ load: { days, today } }: { load: AthleteLoad }): Reac
 const styles = StyleSheet.create({
   week: { alignItems: 'flex-end' },
   day: { alignItems: 'center' },
-  bar: { width: '70%', maxWidth: spacing.xxl, minHeight: 3, borderRadius: corners.small, backgroundColor: colors.divider },
+  bar: {
+    width: '70%',
+    maxWidth: spacing.xxl,
+    minHeight: 3,
+    borderRadius: corners.small,
+    backgroundColor: colors.divider,
+  },
   loaded: { backgroundColor: colors.accent },
 });

@@ -25,7 +25,9 @@ export function WeeksCard({ weeks, of }: { weeks: readonly WeekTotals[]; of: 'lo
         label={title}
         barDays={7}
         height={140}
-        series={[{ label: t(`weeks.${of}.series`), points: weeks.map((week) => ({ day: week.monday, value: week[of] })) }]}
+        series={[
+          { label: t(`weeks.${of}.series`), points: weeks.map((week) => ({ day: week.monday, value: week[of] })) },
+        ]}
         describeDay={(monday) => t('weeks.span', { from: formatDay(monday), to: formatDay(addDays(monday, 6)) })}
       />
     </ChartCard>

@@ -20,7 +20,11 @@ export function useAthleteLoad(athleteId: string, today: Day, weeks = DEFAULT_WE
   // A count and not a date bounds the query, so the copy on the device still answers it on a later day.
   const latest = useDocuments(
     'dailyLoad',
-    { where: [['athleteId', '==', athleteId]], orderBy: ['date', 'desc'], limit: weeks * 7 + CHRONIC_DAYS + DAYS_AHEAD },
+    {
+      where: [['athleteId', '==', athleteId]],
+      orderBy: ['date', 'desc'],
+      limit: weeks * 7 + CHRONIC_DAYS + DAYS_AHEAD,
+    },
     { keep: own && weeks === DEFAULT_WEEKS },
   );
 

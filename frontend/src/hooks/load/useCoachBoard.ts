@@ -11,11 +11,7 @@ export function useCoachBoard(): Loadable<BoardRow[]> {
   const { id } = useSignedInUser();
   const now = useNow(MINUTE_MS);
   // Asked even by someone who coaches no team: the empty answer is what clears a removed coach's device.
-  const summaries = useDocuments(
-    'loadSummaries',
-    { where: [['coachIds', 'array-contains', id]] },
-    { keep: true },
-  );
+  const summaries = useDocuments('loadSummaries', { where: [['coachIds', 'array-contains', id]] }, { keep: true });
 
   return useMemo(() => mapLoadable(summaries, (all) => boardRows(all, now)), [summaries, now]);
 }

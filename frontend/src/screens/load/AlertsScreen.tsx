@@ -26,7 +26,9 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactNode {
                   {joinFacts(t('alerts.entered'), formatRelativeDay(since, today))}
                 </Text>
                 <Row wrap>
-                  {ratio !== null && <Text variant="smallStrong">{t('alerts.now', { ratio: formatRatio(ratio) })}</Text>}
+                  {ratio !== null && (
+                    <Text variant="smallStrong">{t('alerts.now', { ratio: formatRatio(ratio) })}</Text>
+                  )}
                   <BandBadge band={band} />
                 </Row>
               </Stack>

@@ -24,7 +24,12 @@ function SharedLoad({ athleteId }: { athleteId: string }): ReactNode {
       title={name ?? t('title')}
       actions={
         name !== undefined && (
-          <IconButton icon="chatbubble-outline" label={t('message', { name })} disabled={chat.busy} onPress={() => chat.direct(athleteId)} />
+          <IconButton
+            icon="chatbubble-outline"
+            label={t('message', { name })}
+            disabled={chat.busy}
+            onPress={() => chat.direct(athleteId)}
+          />
         )
       }
     >

@@ -24,7 +24,9 @@ export function CoachBoard(): ReactNode {
   const [typed, setTyped] = useState('');
 
   const teamId = access.coachTeamIds.find((id) => id === chosenTeamId);
-  const squad = mapLoadable(useCoachBoard(), (rows) => rows.filter(({ summary }) => !teamId || summary.teamIds.includes(teamId)));
+  const squad = mapLoadable(useCoachBoard(), (rows) =>
+    rows.filter(({ summary }) => !teamId || summary.teamIds.includes(teamId)),
+  );
   const found = mapLoadable(squad, (rows) => searchBoard(rows, typed));
   const open = useCallback((athleteId: string) => navigation.navigate('AthleteLoad', { athleteId }), [navigation]);
 
@@ -43,7 +45,12 @@ export function CoachBoard(): ReactNode {
       actions={
         <>
           <Button variant="secondary" size="small" label={t('mine')} onPress={() => open(access.id)} />
-          <IconButton variant="raised" icon="notifications-outline" label={t('alerts.title')} onPress={() => navigation.navigate('Alerts')} />
+          <IconButton
+            variant="raised"
+            icon="notifications-outline"
+            label={t('alerts.title')}
+            onPress={() => navigation.navigate('Alerts')}
+          />
         </>
       }
     >
@@ -57,7 +64,10 @@ export function CoachBoard(): ReactNode {
               <Chips
                 filter
                 label={t('board.team')}
-                options={[{ value: undefined, label: t('board.allTeams') }, ...teams.map(({ id, name }) => ({ value: id, label: name }))]}
+                options={[
+                  { value: undefined, label: t('board.allTeams') },
+                  ...teams.map(({ id, name }) => ({ value: id, label: name })),
+                ]}
                 value={teamId}
                 onChange={setChosenTeamId}
               />
@@ -66,7 +76,15 @@ export function CoachBoard(): ReactNode {
             <MissingAttendanceNotice teamId={teamId} />
             {!!squad.data?.length && <BandCounts rows={squad.data} />}
             {(!!typed || (squad.data?.length ?? 0) >= SEARCH_FROM) && (
-              <Input hideLabel icon="search" label={t('board.search')} placeholder={t('board.search')} autoCorrect={false} value={typed} onChange={setTyped} />
+              <Input
+                hideLabel
+                icon="search"
+                label={t('board.search')}
+                placeholder={t('board.search')}
+                autoCorrect={false}
+                value={typed}
+                onChange={setTyped}
+              />
             )}
           </>
         }

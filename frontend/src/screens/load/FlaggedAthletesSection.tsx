@@ -15,7 +15,10 @@ export function FlaggedAthletesSection(): ReactNode {
   if (flagged.length === 0) return null;
 
   return (
-    <Section title={t('bands.high')} action={{ label: t('alerts.title'), onPress: () => navigation.navigate('Alerts') }}>
+    <Section
+      title={t('bands.high')}
+      action={{ label: t('alerts.title'), onPress: () => navigation.navigate('Alerts') }}
+    >
       <RowGroup>
         {flagged.slice(0, MOST_SHOWN).map(({ id, summary, today, ratio }) => (
           <ListRow

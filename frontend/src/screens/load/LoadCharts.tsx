@@ -43,7 +43,11 @@ export function LoadCharts({ athleteId, today }: { athleteId: string; today: Day
 
           return (
             <>
-              {hasRatio ? <RatioCard load={load} past={past} planned={planned} /> : <WeeksCard weeks={weeks} of="load" />}
+              {hasRatio ? (
+                <RatioCard load={load} past={past} planned={planned} />
+              ) : (
+                <WeeksCard weeks={weeks} of="load" />
+              )}
               <DailyLoadCard load={load} from={from} openerOf={openerOf} />
               {hasRatio && <AcuteChronicCard past={past} />}
               <WeeksCard weeks={weeks} of="jumps" />

@@ -6,14 +6,17 @@ import { Button, ProgressBar, QueryView, Text } from '../../components/ui';
 import { useSignedInUser } from '../../context/user';
 import { useAthleteLoad } from '../../hooks/load/useAthleteLoad';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { WellnessTrendsSection } from '../wellness/WellnessTrendsSection';
 import { AthleteLinks } from './AthleteLinks';
 import { LoadCharts } from './LoadCharts';
 
 export const DASHBOARD_SKELETON = [190, 72, 360];
 
 /** One athlete's load, the same for her, her coaches and a guardian. `children` go in the first card. */
-export function LoadDashboard({ athleteId, today, children }: PropsWithChildren<{ athleteId: string; today: Day }>): ReactNode {
+export function LoadDashboard({
+  athleteId,
+  today,
+  children,
+}: PropsWithChildren<{ athleteId: string; today: Day }>): ReactNode {
   const { t } = useTranslation('load');
   const navigation = useAppNavigation();
   const own = useSignedInUser().id === athleteId;
@@ -38,7 +41,6 @@ export function LoadDashboard({ athleteId, today, children }: PropsWithChildren<
             </WorkloadCard>
             <AthleteLinks athleteId={athleteId} />
             {daysLeft !== null && <LoadCharts athleteId={athleteId} today={today} />}
-            <WellnessTrendsSection athleteId={athleteId} />
           </>
         );
       }}
