@@ -10,6 +10,8 @@ import { UnreadChatsSection } from '../chat/UnreadChatsSection';
 import { TodayEventsSection } from '../events/TodayEventsSection';
 import { GuardianSection } from '../guardians/GuardianSection';
 import { MinorSection } from '../guardians/MinorSection';
+import { FlaggedAthletesSection } from '../load/FlaggedAthletesSection';
+import { WeekLoadSection } from '../load/WeekLoadSection';
 import { RecentWorkoutsSection } from '../progress/RecentWorkoutsSection';
 import { SyncNotice } from '../sync/SyncNotice';
 import { TodayWorkoutSection } from '../workouts/TodayWorkoutSection';
@@ -47,8 +49,10 @@ export function HomeScreen(): ReactNode {
       <GuardianSection />
       <NextStepsSection />
       <TodayWorkoutSection />
+      <FlaggedAthletesSection />
       <TodayEventsSection />
       <UnreadChatsSection />
+      <WeekLoadSection />
       <RecentWorkoutsSection />
     </Screen>
   );
