@@ -7,6 +7,7 @@ import { PROJECT, siteAt, urlOf } from '../test/emulator/site';
 import { deviceNotifier } from './standIns/deviceNotifier';
 import { documentMedia } from './standIns/documentMedia';
 import { sharedMedia } from './standIns/serverClient';
+import { withVerificationBanner } from './verificationBanner';
 
 const address = new URL(Platform.OS === 'web' ? window.location.href : String(process.env.EXPO_PUBLIC_DEV_ADDRESS));
 const site = siteAt(address.hostname, Number(address.port));
@@ -16,4 +17,4 @@ const standIns = urlOf(site, 'standIns');
 const media = Platform.OS === 'web' ? sharedMedia(standIns) : documentMedia();
 const notifier = deviceNotifier(standIns, () => firebase.auth.currentUser?.uid);
 
-registerRootComponent(createApp({ firebase, media, notifier }));
+registerRootComponent(withVerificationBanner(createApp({ firebase, media, notifier }), firebase.auth, site));
