@@ -1,4 +1,5 @@
 export * from './calls';
+export * from './contacts';
 export * from './participants';
 export * from './records';
 export * from './unread';

@@ -1,10 +1,6 @@
-import { isMemberOf, isMinor } from '../account/permissions';
+import { isGuardianOf, isMemberOf, isMinor } from '../account/permissions';
 import type { Access } from '../account/records';
 import type { Conversation } from './records';
-
-function guards(adult: Access, minor: Access, now: number): boolean {
-  return isMinor(minor, now) && minor.guardianIds.includes(adult.id);
-}
 
 function isSafeWith(person: Access, other: Access, now: number): boolean {
   if (!isMinor(person, now)) return true;
@@ -17,13 +13,13 @@ export function areTeammates(a: Access, b: Access): boolean {
 
 /** Teammates may, but the only adults who reach a minor are her guardians and coaches. The rules say the same. */
 export function mayTalkDirectly(a: Access, b: Access, now: number): boolean {
-  if (guards(a, b, now) || guards(b, a, now)) return true;
+  if (isGuardianOf(a.id, b, now) || isGuardianOf(b.id, a, now)) return true;
   return areTeammates(a, b) && isSafeWith(a, b, now) && isSafeWith(b, a, now);
 }
 
 /** A minor answers her coach, but only the coach can begin. */
 export function mayBeginTalking(caller: Access, other: Access, now: number): boolean {
-  return !isMinor(caller, now) || isMinor(other, now) || guards(other, caller, now);
+  return !isMinor(caller, now) || isMinor(other, now) || isGuardianOf(other.id, caller, now);
 }
 
 export type Participants = Pick<Conversation, 'memberIds' | 'guardianIds' | 'wardIds' | 'frozen' | 'reviewAt'>;

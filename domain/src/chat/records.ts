@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { field } from '../common';
 
-export const MESSAGE_LENGTH = 4000;
+const MESSAGE_LENGTH = 4000;
 export const MAX_VOICE_SECONDS = 120;
 export const MAX_PHOTO_BYTES = 10_000_000;
 
@@ -20,6 +20,12 @@ export const messageSchema = z.object({
   deleted: z.boolean(),
 });
 export type ChatMessage = z.infer<typeof messageSchema>;
+
+export const messageDraftSchema = z.object({ text: z.string().trim().min(1).max(MESSAGE_LENGTH) });
+
+/** A photo or recording on this device, as the picker or the recorder hands it over. */
+export const mediaFileSchema = z.object({ uri: z.string(), mimeType: z.string() });
+export type MediaFile = z.infer<typeof mediaFileSchema>;
 
 export const conversationSchema = z.object({
   /** A team's own conversation has the team's id. */

@@ -51,10 +51,9 @@ export const pollDraftSchema = pollSchema
       if (draft.closes && !draft[part]) context.addIssue({ code: 'invalid_value', values: [], path: [part] });
     }
   });
+export type PollDraft = z.infer<typeof pollDraftSchema>;
 
-export function pollFromDraft(
-  draft: z.infer<typeof pollDraftSchema>,
-): Pick<Poll, 'question' | 'options' | 'multi' | 'closesAt'> {
+export function pollFromDraft(draft: PollDraft): Pick<Poll, 'question' | 'options' | 'multi' | 'closesAt'> {
   const { question, options, multi, closes, day, time } = draft;
   const closesAt = closes && day && time ? localInstant(day, time) : null;
   return { question, options: options.map(({ label }) => label), multi, closesAt };

@@ -1,8 +1,4 @@
-/** A photo or recording on this device, as the picker or the recorder hands it over. */
-export interface MediaFile {
-  uri: string;
-  mimeType: string;
-}
+import type { MediaFile } from '@fifthset/domain';
 
 /** Where photos and voice messages are kept. Messages and posts hold only the key. */
 export interface MediaStore {

@@ -1,6 +1,7 @@
 import { localDay, MAX_COUNTED, type ChatMessage, type Conversation, type Day } from '@fifthset/domain';
 import { i18n } from '../i18n';
 import { formatRelativeDay, formatTime } from './dates';
+import { joinFacts } from './text';
 
 /** `3`, or `20+` past the point where counting stops. */
 export function formatCount(count: number): string {
@@ -12,8 +13,8 @@ export function formatMoment(instant: number, today: Day): string {
   return `${formatRelativeDay(localDay(instant), today)}, ${formatTime(instant)}`;
 }
 
-export function nameIn({ names }: Pick<Conversation, 'names'>, userId: string | null | undefined): string {
-  return (userId && names[userId]) || i18n.t('deletedUser', { ns: 'chat' });
+export function nameIn(conversation: Conversation | undefined, userId: string | null | undefined): string {
+  return (userId && conversation?.names[userId]) || i18n.t('deletedUser', { ns: 'chat' });
 }
 
 export function namesIn(conversation: Conversation, userIds: readonly string[]): string {
@@ -28,6 +29,19 @@ export function conversationTitle(conversation: Conversation, viewerId: string):
   const [first, second] = memberIds.filter((id) => id !== viewerId);
   if (memberIds.includes(viewerId)) return nameIn(conversation, first);
   return i18n.t('pair', { ns: 'chat', first: nameIn(conversation, first), second: nameIn(conversation, second) });
+}
+
+/** Who reads along: the guardians of a direct conversation by name, and a larger one's people by number. */
+export function describeAudience(conversation: Conversation): string {
+  const t = i18n.getFixedT(null, 'chat');
+  const { type, memberIds } = conversation;
+  const guardianIds = conversation.guardianIds.filter((id) => !memberIds.includes(id));
+  const count = guardianIds.length;
+
+  if (type !== 'direct') {
+    return joinFacts(t('thread.members', { count: memberIds.length }), count > 0 && t('thread.guardians', { count }));
+  }
+  return count > 0 ? t('thread.withGuardians', { count, names: namesIn(conversation, guardianIds) }) : '';
 }
 
 /** A message in one line. */

@@ -1,1 +1,3 @@
-export {};
+export { ChatsScreen } from './ChatsScreen';
+export { ConversationScreen } from './ConversationScreen';
+export { NewChatScreen } from './NewChatScreen';
