@@ -1,1 +1,5 @@
+export * from './draftPlan';
+export type { LineFlag, LineMeaning, PlanReading, ReadItem, ReadLine } from './reading';
+export * from './readPlanText';
+export { replaceLines } from './rows';
 export * from './writePlanText';
