@@ -11,9 +11,7 @@ import {
 import type { Ink } from '../../constants/theme';
 import { joinFacts } from '../../utils/text';
 import { Icon, Row, Stack, Text, type IconName } from '../ui';
-import { painTone, regionName } from './painWords';
-
-const PLACES_NAMED = 2;
+import { describePlaces, painTone } from './painWords';
 
 function Line({ icon, ink, text }: { icon: IconName; ink: Ink; text: string }): ReactNode {
   return (
@@ -57,14 +55,7 @@ export function WellnessBrief({ checkIn, recentPain, today }: Props): ReactNode 
         <Line
           icon="bandage-outline"
           ink={painTone(worst.intensity)}
-          text={t('brief.pain', {
-            places: joinFacts(
-              ...pain
-                .slice(0, PLACES_NAMED)
-                .map(({ region, intensity }) => t('brief.place', { region: regionName(region), value: intensity })),
-              pain.length > PLACES_NAMED && t('brief.more', { count: pain.length - PLACES_NAMED }),
-            ),
-          })}
+          text={t('brief.pain', { places: describePlaces(pain) })}
         />
       )}
     </Stack>

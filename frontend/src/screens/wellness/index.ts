@@ -1,1 +1,2 @@
-export {};
+export * from './CheckInScreen';
+export * from './PainReportScreen';
