@@ -1,1 +1,3 @@
-export {};
+export * from './TabataEditorScreen';
+export * from './TabataRunnerScreen';
+export * from './TabataScreen';
