@@ -1,6 +1,15 @@
 import { readPlanText, type ReadItem } from '@fifthset/domain';
 
-function describeSet({ reps, repsMax, seconds, metres, centimetres, weightKg, percent, unloaded }: ReadItem['sets'][number]) {
+function describeSet({
+  reps,
+  repsMax,
+  seconds,
+  metres,
+  centimetres,
+  weightKg,
+  percent,
+  unloaded,
+}: ReadItem['sets'][number]) {
   const parts = [
     repsMax ? `${reps}-${repsMax}` : reps,
     metres && `${metres}m`,

@@ -47,7 +47,9 @@ function problemBetween(blocks: readonly Block[]): LineFlag | null {
   // In "3x10 @ 60, 8 @ 70, 6 @ 80" the three may count all the sets, and "31x1" after "3x5" may be a tempo.
   const countsAll = first?.sets?.values[0] === blocks.length && others.every(({ sets }) => !sets);
   const countsSome = counted.length < blocks.length && counted.some(({ products }) => products.some(isSetCount));
-  const mixesOrders = blocks.some(({ load, products }) => load && lacksUnit(load) && load.start === products[0]?.factors[0]?.start);
+  const mixesOrders = blocks.some(
+    ({ load, products }) => load && lacksUnit(load) && load.start === products[0]?.factors[0]?.start,
+  );
   if (countsAll || countsSome || (mixesOrders && counted.length > 0)) return flagOn('ambiguous', ...factorsOf(blocks));
 
   const loaded = blocks.filter(({ load }) => load).length;
@@ -75,7 +77,8 @@ export function readBlocks(products: readonly Product[], inCircuit: boolean): Bl
       if (!roles) return flagOn(second || only?.unit ? 'ambiguous' : 'noUnit', ...factors);
       if (second && (product.open || (is(lead, 'at') && block))) return flagOn('ambiguous', ...factors);
 
-      if (block && Object.keys(roles).every((role) => !(role in block))) Object.assign(block, roles).products.push(product);
+      if (block && Object.keys(roles).every((role) => !(role in block)))
+        Object.assign(block, roles).products.push(product);
       else blocks.push({ ...roles, also: [], products: [product] });
     }
   }

@@ -8,8 +8,9 @@ import { DOSAGE, INSTRUCTION, MOVEMENT, NUMBER_WORDS } from './vocabulary';
 
 const GAP = '[ :.,|/)–—-]*';
 const WEEKDAY =
-  '(?:(?:mon|tues|wednes|thurs|fri|satur|sun)days?(?![a-z\'’])|(?:mon|tues?|wed|thu(?:rs?)?|fri|sat|sun(?! sal))\\b)';
-const FOCUS = '(?:(?:upper|lower|full|total)(?:[ -]body)?|push|pull|legs?|(?!every|each|per|a )[a-z]+(?= day))(?: day)?(?: [a-d1-7])?';
+  "(?:(?:mon|tues|wednes|thurs|fri|satur|sun)days?(?![a-z'’])|(?:mon|tues?|wed|thu(?:rs?)?|fri|sat|sun(?! sal))\\b)";
+const FOCUS =
+  '(?:(?:upper|lower|full|total)(?:[ -]body)?|push|pull|legs?|(?!every|each|per|a )[a-z]+(?= day))(?: day)?(?: [a-d1-7])?';
 
 const NUMBERED_DAY = new RegExp(
   `^((?:day|session|workout|training)(?: ?#?\\d\\d?(?![x×\\d]|:\\d\\d| ?(?:[x×] ?\\d|min))| (?:[a-g]|${NUMBER_WORDS.join('|')})\\b))${GAP}`,
@@ -20,7 +21,8 @@ const FOCUS_DAY = new RegExp(`^(${FOCUS})(?:$|: ?)`, 'i');
 const PLANNED = / ?\((?:(\d+) ?min(?:ute)?s?)?(?:, )?(?:rpe ?(\d+))?\):?$/i;
 const WEEK = new RegExp(`^(?:weeks?|wk) ?(\\d+)(?: ?(?:[–-]|to) ?(\\d+)(?! ?[x×\\d]))?${GAP}`, 'i');
 const LENGTH = /^(?:weeks: ?(\d+)|(?:(?:duration|length): ?|for )?(\d+) weeks?)\.?$/i;
-const LIGHTER = /^(?:(?:lighter|deload)(?: weeks?:?|: ?weeks?) ?(\d+(?:(?:, ?| and | & )\d+)*)|week (\d+)\W+(?:deload|lighter)\)?)$/i;
+const LIGHTER =
+  /^(?:(?:lighter|deload)(?: weeks?:?|: ?weeks?) ?(\d+(?:(?:, ?| and | & )\d+)*)|week (\d+)\W+(?:deload|lighter)\)?)$/i;
 const TITLE = /^(?:plan|program(?:me)?|title): ?(.+)$/i;
 const SECTION =
   /^(?:warm[ -]?up|cool[ -]?down|main(?: lifts?| part| work)?|accessor(?:y|ies)(?: work)?|strength|power|core|finisher|plyo(?:metric)?s?|jumps|mobility|conditioning|prehab|activation|(?:block|part) [a-h1-9])(?:$|: ?)/i;
@@ -71,13 +73,22 @@ export function readWeek(text: string): (Heading & { week: number }) | null {
 
   const week = Number(match[1]);
   const weeks = Number(match[2]) - week + 1;
-  return { week, meanings: [fitsWeeks([weeks]) ? { kind: 'weeks', weeks } : { kind: 'heading' }], rest: text.slice(match[0].length) };
+  return {
+    week,
+    meanings: [fitsWeeks([weeks]) ? { kind: 'weeks', weeks } : { kind: 'heading' }],
+    rest: text.slice(match[0].length),
+  };
 }
 
 function prescribes(text: string): boolean {
   const tokens = readTokens(text);
   // A time of day is part of the heading.
-  return schemeStart(tokens) >= 0 || tokens.some((token) => token.values.length > 2 || (is(token, 'amount', 'load') && !!token.unit && !token.text.includes(':')));
+  return (
+    schemeStart(tokens) >= 0 ||
+    tokens.some(
+      (token) => token.values.length > 2 || (is(token, 'amount', 'load') && !!token.unit && !token.text.includes(':')),
+    )
+  );
 }
 
 /** "Day 2 – Upper" and "Monday:", or with `byFocus` also "Upper body". */
@@ -91,13 +102,21 @@ export function readDay(text: string, byFocus: boolean): Heading | null {
   const [prefix, label = ''] = match;
   const after = heading.slice(prefix.length).replace(/:$/, '');
   if (!isQuoted(after) && prescribes(after.replace(/\d+[/-]\d+[/-]\d{4}|\d{4}-\d+-\d+/, ''))) {
-    return { meanings: [{ kind: 'day', name: label, plannedMin: null, plannedRpe: null }], rest: text.slice(prefix.length) };
+    return {
+      meanings: [{ kind: 'day', name: label, plannedMin: null, plannedRpe: null }],
+      rest: text.slice(prefix.length),
+    };
   }
 
-  const name = numbered && after ? unquoted(after.replace(/^\((.+)\)$/, '$1')) : after ? heading.replace(/:$/, '') : label;
-  const [plannedMin = null, plannedRpe = null] = [1, 2].map((group) => (planned?.[group] ? Number(planned[group]) : null));
-  const inRange = field.minutes.nullable().safeParse(plannedMin).success && field.rating.nullable().safeParse(plannedRpe).success;
-  if (inRange && field.name.safeParse(name).success) return { meanings: [{ kind: 'day', name, plannedMin, plannedRpe }], rest: '' };
+  const name =
+    numbered && after ? unquoted(after.replace(/^\((.+)\)$/, '$1')) : after ? heading.replace(/:$/, '') : label;
+  const [plannedMin = null, plannedRpe = null] = [1, 2].map((group) =>
+    planned?.[group] ? Number(planned[group]) : null,
+  );
+  const inRange =
+    field.minutes.nullable().safeParse(plannedMin).success && field.rating.nullable().safeParse(plannedRpe).success;
+  if (inRange && field.name.safeParse(name).success)
+    return { meanings: [{ kind: 'day', name, plannedMin, plannedRpe }], rest: '' };
   return {
     meanings: [{ kind: 'day', name: label.slice(0, field.NAME_LENGTH), plannedMin: null, plannedRpe: null }],
     rest: '',
@@ -110,8 +129,13 @@ export function readSection(text: string, emphasised: boolean): Heading | null {
   const prefix = (SECTION.exec(text) ?? FOCUS_DAY.exec(text))?.[0];
   const rest = text.slice(prefix?.length ?? text.length);
   // In "Core: 3x30s" the heading is the only name there is.
-  if (prefix) return rest && !readTokens(rest).some((token) => is(token, 'word')) ? null : { meanings: [{ kind: 'heading' }], rest };
-  return emphasised && isHarmless(text) && !DOSAGE.test(text) && !/\d/.test(text) ? { meanings: [{ kind: 'heading' }], rest } : null;
+  if (prefix)
+    return rest && !readTokens(rest).some((token) => is(token, 'word'))
+      ? null
+      : { meanings: [{ kind: 'heading' }], rest };
+  return emphasised && isHarmless(text) && !DOSAGE.test(text) && !/\d/.test(text)
+    ? { meanings: [{ kind: 'heading' }], rest }
+    : null;
 }
 
 /** "Superset:", "Circuit x3" and "3 rounds of". */

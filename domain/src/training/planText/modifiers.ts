@@ -34,7 +34,8 @@ export function takeRest(tokens: Token[]): Taken<number | null> {
   const length = keyword && restLength(tokens, at);
   if (!length) return { value: null, left: tokens };
 
-  const isOwn = (token?: Token): boolean => token === keyword || token === length || !!token?.text.startsWith('between ');
+  const isOwn = (token?: Token): boolean =>
+    token === keyword || token === length || !!token?.text.startsWith('between ');
   const left = tokens.filter((token, index) => !isOwn(is(token, 'at', 'and', 'plus') ? tokens[index + 1] : token));
   const values = valuesPerSet(length, 1);
   if (isFlag(values)) return { value: null, left, flag: values };
@@ -67,7 +68,11 @@ export function takePerSide(tokens: Token[], name: string): Taken<boolean> {
   const left = tokens.filter((token) => !is(token, 'perSide'));
 
   if (before?.unit?.field === 'weightKg' && marker && /side|e\/s/.test(marker.text) && !ONE_SIDED.test(name)) {
-    return { value: false, left: left.filter((token) => !is(token, 'load', 'at')), flag: flagOn('sideOrWeight', before, marker) };
+    return {
+      value: false,
+      left: left.filter((token) => !is(token, 'load', 'at')),
+      flag: flagOn('sideOrWeight', before, marker),
+    };
   }
   return { value: at >= 0, left };
 }

@@ -10,7 +10,12 @@ export function isQuoted(text: string): boolean {
 }
 
 export function unquoted(text: string): string {
-  return isQuoted(text) ? text.slice(1, -1).replace(/(["“”″])\1/g, '$1').trim() : text;
+  return isQuoted(text)
+    ? text
+        .slice(1, -1)
+        .replace(/(["“”″])\1/g, '$1')
+        .trim()
+    : text;
 }
 
 /** Where a count of sets begins, such as "3x5", "4 sets" or "x10". No name runs past it. */
@@ -46,7 +51,11 @@ function endBeforeScheme(tokens: readonly Token[], scheme: number): number {
   const [number, after] = [tokens[at], tokens[at + 1]];
   const apart = at + 1 === scheme || after?.text === ':' || after?.text === ')';
   const namesExtent = isExtent(number) && number?.unit !== REPS && apart;
-  if (at < scheme && statesAmount(tokens.slice(scheme)) && (namesExtent || (is(number, 'bare') && after?.text === ':'))) {
+  if (
+    at < scheme &&
+    statesAmount(tokens.slice(scheme)) &&
+    (namesExtent || (is(number, 'bare') && after?.text === ':'))
+  ) {
     end = at + 1;
   }
   return tokens[end]?.text === ')' ? end + 1 : end;
@@ -70,5 +79,7 @@ export function takeName(tokens: readonly Token[]): { name: Token[]; left: Token
 
   const numbersTheList = /^\d\d? (?!Arm|Leg|Step|Point|Way|Cone|Position|Ball)[A-Z]/.test(textOf(tokens));
   if (numbersTheList && is(lead, 'bare')) return { name, left: after };
-  return is(lead, 'bare', 'amount', 'times') ? { name: [lead, ...name], left: after } : { name, left: [lead, ...after] };
+  return is(lead, 'bare', 'amount', 'times')
+    ? { name: [lead, ...name], left: after }
+    : { name, left: [lead, ...after] };
 }

@@ -50,7 +50,8 @@ export function leaveFinishedGroup(outline: Outline, row: Row): void {
 function supersetOfLabel(outline: Outline, label: string, line: number): string {
   const [key = '', place = ''] = label.toLowerCase().match(/\d+|[a-z]/g) ?? [];
   const previous = outline.label;
-  const superset = previous?.key === key && previous.place.padStart(2) < place.padStart(2) ? previous.superset : `line-${line}`;
+  const superset =
+    previous?.key === key && previous.place.padStart(2) < place.padStart(2) ? previous.superset : `line-${line}`;
   outline.label = { key, place, superset };
   return superset;
 }
@@ -70,7 +71,11 @@ export function addExercises(
   const superset = label ? supersetOfLabel(outline, label, row.line) : openedOn ? `line-${openedOn}` : null;
 
   const place = { line: row.line, day: outline.days.length - 1, superset };
-  const items = exercises.map((exercise) => ({ ...place, ...exercise, restSec: exercise.restSec ?? outline.dayRestSec ?? outline.planRestSec }));
+  const items = exercises.map((exercise) => ({
+    ...place,
+    ...exercise,
+    restSec: exercise.restSec ?? outline.dayRestSec ?? outline.planRestSec,
+  }));
   outline.items.push(...items);
   outline.unrested += items.filter(({ restSec }) => restSec === null).length;
   outline.hasExercises = true;

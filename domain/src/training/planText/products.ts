@@ -66,7 +66,8 @@ function settled(factors: readonly Token[]): readonly Token[] | null {
   if (is(first, 'bare') && is(second, 'sets') && Number(first.values[0]) < Number(second.values[0])) return null;
   if (!third || !is(third, 'bare')) return factors;
 
-  if (is(first, 'load')) return second.text === third.text ? [first, second, withUnit(third, SETS), ...factors.slice(3)] : factors;
+  if (is(first, 'load'))
+    return second.text === third.text ? [first, second, withUnit(third, SETS), ...factors.slice(3)] : factors;
   return isBeyond(MOST_LIKELY_REPS, third) ? factors : null;
 }
 

@@ -58,7 +58,9 @@ function readExercise(tokens: Token[], around: Surroundings): { exercise?: ReadE
   const { sets, converted, flag } = readSets(left, name, around);
 
   const imperial = tokens.filter(({ unit }) => unit?.imperial).map((token) => textOf([token]));
-  const longCue: LineFlag | undefined = cueSchema.safeParse(cue).success ? undefined : { reason: 'tooLong', quote: cue };
+  const longCue: LineFlag | undefined = cueSchema.safeParse(cue).success
+    ? undefined
+    : { reason: 'tooLong', quote: cue };
   const exercise = {
     name,
     perSide: side.value,
@@ -68,7 +70,10 @@ function readExercise(tokens: Token[], around: Surroundings): { exercise?: ReadE
     cue,
     converted: converted.length > 0 ? converted : imperial,
   };
-  return { exercise: sets.length > 0 ? exercise : undefined, flag: flag ?? side.flag ?? rest.flag ?? step.flag ?? longCue };
+  return {
+    exercise: sets.length > 0 ? exercise : undefined,
+    flag: flag ?? side.flag ?? rest.flag ?? step.flag ?? longCue,
+  };
 }
 
 /** Cuts a line wherever both sides have a name and sets of their own. Each later part begins with its separator. */
@@ -76,7 +81,7 @@ function splitExercises(tokens: readonly Token[], inCircuit: boolean): Token[][]
   const phrases: Token[][] = [[]];
   let counts = false;
   for (const token of tokens) {
-    const cuts = is(token, 'and', 'plus') ? counts : LIST_BREAKS.includes(token.text);
+    const cuts: boolean = is(token, 'and', 'plus') ? counts : LIST_BREAKS.includes(token.text);
     if (cuts) phrases.push([]);
     phrases.at(-1)?.push(token);
     counts = isQuantity(token) || (counts && !cuts);
@@ -99,7 +104,10 @@ function splitExercises(tokens: readonly Token[], inCircuit: boolean): Token[][]
 /** The words of "then 2x8 lighter" describe more sets of the same exercise. */
 function isQualifier(phrase: readonly Token[]): boolean {
   const words = textOf(phrase.filter(isWord));
-  return !MOVEMENT.test(words) && [DOSAGE, INSTRUCTION, /^(?:warm|pause|slow|fast|explosive)\S*(?: up)?$/i].some((pattern) => pattern.test(words));
+  return (
+    !MOVEMENT.test(words) &&
+    [DOSAGE, INSTRUCTION, /^(?:warm|pause|slow|fast|explosive)\S*(?: up)?$/i].some((pattern) => pattern.test(words))
+  );
 }
 
 export interface ExerciseLine {
@@ -115,7 +123,8 @@ export function readExercises(line: string, around: Surroundings): ExerciseLine 
   const [first = [], ...others] = splitExercises(readTokens(line), around.rounds !== null);
   const outcomes = [first, ...others.map((part) => part.slice(1))].map((tokens) => readExercise(tokens, around));
   const joined = others.filter(([separator]) => is(separator, 'plus')).length;
-  const partlyJoined: LineFlag | null = joined > 0 && joined < others.length ? { reason: 'ambiguous', quote: line } : null;
+  const partlyJoined: LineFlag | null =
+    joined > 0 && joined < others.length ? { reason: 'ambiguous', quote: line } : null;
 
   return {
     exercises: outcomes.flatMap(({ exercise }) => exercise ?? []),

@@ -30,7 +30,11 @@ function readWeekIn(outline: Outline, text: string): Heading | null {
   if (!isLater) return heading;
   outline.dayCell = null;
   const name = text.slice(0, text.length - heading.rest.length).replace(/\D+$/, '');
-  return { meanings: [{ kind: 'day', name, plannedMin: null, plannedRpe: null }], rest: heading.rest, problem: 'laterWeek' };
+  return {
+    meanings: [{ kind: 'day', name, plannedMin: null, plannedRpe: null }],
+    rest: heading.rest,
+    problem: 'laterWeek',
+  };
 }
 
 function readDayIn(outline: Outline, text: string): Heading | null {
@@ -48,7 +52,10 @@ function readDayCell(outline: Outline, cell: string | undefined): Heading | null
 
 /** Reads the headings that a row begins with, as in "Week 1, Monday: 3 rounds of …", and moves the outline on. */
 function readHeadings(outline: Outline, row: Row): Heading {
-  const found = [row.week ? readWeekIn(outline, row.week.replace(/^\D*/, 'Week ')) : null, readDayCell(outline, row.day)];
+  const found = [
+    row.week ? readWeekIn(outline, row.week.replace(/^\D*/, 'Week ')) : null,
+    readDayCell(outline, row.day),
+  ];
   let rest = row.content;
   for (const read of [
     (text: string) => readWeekIn(outline, text),
@@ -113,7 +120,8 @@ function readRow(outline: Outline, row: Row, usesPounds: boolean): Reading {
 function isTitle(row: Row, next: Row | undefined, aboveTable: boolean): boolean {
   const { content } = row;
   if (!next || !content || SMALL_TALK.test(content)) return false;
-  if (readSetting(content) ?? readDay(content, !aboveTable) ?? readGroup(content) ?? readSection(content, false)) return false;
+  if (readSetting(content) ?? readDay(content, !aboveTable) ?? readGroup(content) ?? readSection(content, false))
+    return false;
 
   const tokens = readTokens(content);
   const week = readWeek(content);
@@ -129,8 +137,10 @@ function isTitle(row: Row, next: Row | undefined, aboveTable: boolean): boolean 
 function flagEmptyGroups(lines: readonly ReadLine[]): void {
   for (const [index, line] of lines.entries()) {
     const next = lines[index + 1];
-    const isFollowed = next && (next.flag !== null || ['exercise', 'rest', 'columns'].includes(next.meanings[0]?.kind ?? ''));
-    if (line.meanings.at(-1)?.kind === 'group' && !isFollowed) line.flag ??= { reason: 'unclearScope', quote: line.text.trim() };
+    const isFollowed =
+      next && (next.flag !== null || ['exercise', 'rest', 'columns'].includes(next.meanings[0]?.kind ?? ''));
+    if (line.meanings.at(-1)?.kind === 'group' && !isFollowed)
+      line.flag ??= { reason: 'unclearScope', quote: line.text.trim() };
   }
 }
 
@@ -149,7 +159,13 @@ function readLines(text: string, outline: Outline): ReadLine[] {
     else reading = fromHeading(titled(row.content.replace(/:$/, '')), row);
 
     named ||= reading.meanings[0]?.kind === 'title';
-    return { line: row.line, lastLine: row.lastLine, text: row.text, meanings: reading.meanings, flag: row.flag ?? reading.flag };
+    return {
+      line: row.line,
+      lastLine: row.lastLine,
+      text: row.text,
+      meanings: reading.meanings,
+      flag: row.flag ?? reading.flag,
+    };
   });
   flagEmptyGroups(lines);
   return lines;
@@ -168,7 +184,9 @@ export function readPlanText(text: string): PlanReading {
   const outline = newOutline();
   const lines = readLines(text, outline);
   return {
-    items: lines.flatMap(({ meanings, flag }) => meanings.flatMap((meaning) => (meaning.kind === 'exercise' && !flag ? meaning.item : []))),
+    items: lines.flatMap(({ meanings, flag }) =>
+      meanings.flatMap((meaning) => (meaning.kind === 'exercise' && !flag ? meaning.item : [])),
+    ),
     problems: lines.flatMap(({ line, flag, text: written }) => (flag ? { line, ...flag, text: written } : [])),
     lines,
     days: outline.days,

@@ -34,7 +34,8 @@ function looksLikeColumns({ values }: Token, counted: boolean): boolean {
 }
 
 function hasDoubtfulUnit({ text, values: [value = 0] }: Token, counted: boolean, name: string): boolean {
-  if (/(?<!\d\d)\d ?m$/.test(text)) return value <= LONGEST_DOUBTFUL_METRES || (!counted && value < 100 && !/carry|sprint|sled/i.test(name));
+  if (/(?<!\d\d)\d ?m$/.test(text))
+    return value <= LONGEST_DOUBTFUL_METRES || (!counted && value < 100 && !/carry|sprint|sled/i.test(name));
   if (/\d'$/.test(text)) return value > 10;
   // A lone "18:00" is when training starts.
   if (/:\d\d$/.test(text)) return !counted && value >= 5 * 60;
@@ -65,9 +66,11 @@ function amountPerSet(amount: Token, setCount: number, counted: boolean, name: s
 
 function loadPerSet({ load, amount, pair }: Block, setCount: number, usesPounds: boolean): ReadSet[] | LineFlag {
   if (!load) return [];
-  if (!load.unit) return Array.from({ length: setCount }, () => ({ unloaded: isBodyweight(load) ? 'bodyweight' : 'choice' }));
+  if (!load.unit)
+    return Array.from({ length: setCount }, () => ({ unloaded: isBodyweight(load) ? 'bodyweight' : 'choice' }));
 
-  const mayBeRpe = /(?:@|at) ?$/i.test(load.source.slice(0, load.start)) && load.values.every((value) => value <= HIGHEST_RPE);
+  const mayBeRpe =
+    /(?:@|at) ?$/i.test(load.source.slice(0, load.start)) && load.values.every((value) => value <= HIGHEST_RPE);
   if (lacksUnit(load) && (usesPounds || mayBeRpe)) return flagOn('noUnit', load);
   // On a run or a hold, a plain percentage is effort.
   if (load.text.endsWith('%') && amount?.unit && amount.unit !== REPS) return flagOn('noField', load);
@@ -88,7 +91,8 @@ function setsOf(block: Block, name: string, { rounds, usesPounds }: Surroundings
   if (rounds && stated !== rounds) return { sets: [], flag: flagOn('ambiguous', ...written) };
   if (stated === null && (!amount || isRange(amount))) return { sets: [], flag: flagOn('noSets', ...written) };
 
-  const setCount = stated ?? Math.max(1, amount?.values.length ?? 1, load?.joiner === ',' ? 1 : (load?.values.length ?? 1));
+  const setCount =
+    stated ?? Math.max(1, amount?.values.length ?? 1, load?.joiner === ',' ? 1 : (load?.values.length ?? 1));
   if (!Number.isInteger(setCount) || setCount < 1 || setCount > MAX_SETS_PER_ITEM) {
     return { sets: [], flag: flagOn('outOfRange', ...written) };
   }
@@ -101,13 +105,19 @@ function setsOf(block: Block, name: string, { rounds, usesPounds }: Surroundings
     ...extras.map((token) => (repeatsField ? flagOn('ambiguous', token) : fieldPerSet(token, setCount))),
   ];
   return {
-    sets: Array.from({ length: setCount }, (_, index) => Object.assign({}, ...parts.map((part) => !isFlag(part) && part[index]))),
+    sets: Array.from({ length: setCount }, (_, index) =>
+      Object.assign({}, ...parts.map((part) => !isFlag(part) && part[index])),
+    ),
     flag: parts.find(isFlag),
   };
 }
 
 /** The sets that the tokens prescribe. With a flag, `sets` holds only what is certain, which may be nothing. */
-export function readSets(tokens: readonly Token[], name: string, around: Surroundings): Outcome & { converted: string[] } {
+export function readSets(
+  tokens: readonly Token[],
+  name: string,
+  around: Surroundings,
+): Outcome & { converted: string[] } {
   const inEachHand = new Map<number, Token[]>();
   const { products, left } = readProducts(
     tokens.filter((token, index) => {

@@ -22,7 +22,11 @@ const SAYS_NOTHING = /^(?:[\s,;|:+="–—-]*|sep=.)$/;
 const STRUCK_OUT = /(?:^|\s)~+[^\s~][^~]*[^\s~]~|❌/;
 
 /** The text with the lines of one statement replaced, or removed if the replacement is empty. */
-export function replaceLines(text: string, { line, lastLine }: Pick<ReadLine, 'line' | 'lastLine'>, replacement: string): string {
+export function replaceLines(
+  text: string,
+  { line, lastLine }: Pick<ReadLine, 'line' | 'lastLine'>,
+  replacement: string,
+): string {
   const lines = text.split(LINE_BREAK);
   return [...lines.slice(0, line - 1), ...(replacement ? [replacement] : []), ...lines.slice(lastLine)].join('\n');
 }
@@ -42,7 +46,9 @@ function readContent(text: string, table: Table | null, usesPounds: boolean): Ti
 
   const cells = table && readTableRow(text, table, usesPounds);
   // A title or heading in a spreadsheet brings its row's empty cells along.
-  const tidy = cells ? { ...plain, ...cells } : tidyLine(/^\s*(?:cue|plan):/i.test(text) && !table ? text : withoutEmptyCells(text));
+  const tidy = cells
+    ? { ...plain, ...cells }
+    : tidyLine(/^\s*(?:cue|plan):/i.test(text) && !table ? text : withoutEmptyCells(text));
   const struck = STRUCK_OUT.test(text) && !/^(?:cue:|plan:|")/i.test(tidy.content);
   return struck ? { ...plain, flag: { reason: 'struckOut', quote: text.trim() } } : tidy;
 }
@@ -55,12 +61,14 @@ function withoutEmptyCells(text: string): string {
 /** Sets with no name, under a line that may have one. */
 function continuesAbove(above: Row, row: Row): boolean {
   if (above.isHeader || above.flag || row.flag || above.text.length + row.text.length > LONGEST_ROW) return false;
-  if ((row.day && row.day !== above.day) || !/\d/.test(row.content) || (row.afterBlank && /\d/.test(above.content))) return false;
+  if ((row.day && row.day !== above.day) || !/\d/.test(row.content) || (row.afterBlank && /\d/.test(above.content)))
+    return false;
 
   const tokens = readTokens(row.content);
   if (tokens.some(isWord) || !takeRest(tokens).left.some(isQuantity) || readGroup(row.content)) return false;
 
-  const heading = readSetting(above.content) ?? readWeek(above.content) ?? readDay(above.content, false) ?? readGroup(above.content);
+  const heading =
+    readSetting(above.content) ?? readWeek(above.content) ?? readDay(above.content, false) ?? readGroup(above.content);
   return heading?.rest !== '' && !/(?:cue|note)s?:|\/\//i.test(above.content);
 }
 

@@ -37,7 +37,8 @@ export interface Table {
 /** Columns that were lined up with spaces, as in an e-mail. */
 const SPACES = '  ';
 const DELIMITERS = ['\t', '|', ';', ',', SPACES];
-const HEADER_UNIT = /%|\b(?:kgs?|lbs?|s|secs?|seconds|mins?|minutes|m|metres|meters|cm|yds?|percent|(?:per|each) (?:side|leg))\b/;
+const HEADER_UNIT =
+  /%|\b(?:kgs?|lbs?|s|secs?|seconds|mins?|minutes|m|metres|meters|cm|yds?|percent|(?:per|each) (?:side|leg))\b/;
 
 /** What a spreadsheet makes of "6-8": 6-Aug, Jun 8, 08.06.2027, 6/8/27 or 46181. */
 const MONTH = '(?:jan|feb|m[aä]r|apr|ma[yi]|jun|jul|aug|sep|o[ck]t|nov|de[cz])[a-z]*';
@@ -49,7 +50,9 @@ const DATE = new RegExp(
 function splitCells(line: string, delimiter: string): string[] {
   if (delimiter === SPACES) return line.trim().split(/ {2,}/);
   const row = delimiter === '|' ? line.trim().replace(/^\||\|$/g, '') : line;
-  return (Papa.parse<string[]>(row, { delimiter, newline: '\r' }).data[0] ?? []).map((cell) => cell.replace(/\s+/g, ' ').trim());
+  return (Papa.parse<string[]>(row, { delimiter, newline: '\r' }).data[0] ?? []).map((cell) =>
+    cell.replace(/\s+/g, ' ').trim(),
+  );
 }
 
 function readColumn(cell: string): Column {
@@ -117,12 +120,16 @@ function writeRow(cells: readonly Cell[], usesPounds: boolean): string {
   const cell = (role: Role): Cell | undefined => cells.find((candidate) => candidate.role === role);
   const label = /^(?:[a-t]\d\d?|\d\d?[a-h])\b/i.exec(cell('order')?.text ?? '')?.[0];
   const name = [label, tidyLine(cell('name')?.text ?? '').content].filter(Boolean).join(' ');
-  const amounts = [cell('reps'), cell('distance'), cell('time')].map((amount) => withColumnUnit(amount)).filter(Boolean);
+  const amounts = [cell('reps'), cell('distance'), cell('time')]
+    .map((amount) => withColumnUnit(amount))
+    .filter(Boolean);
   const sets = withColumnUnit(cell('sets'), 'sets').replace(/ ?x$/i, ' sets');
 
   const note = cell('cue')?.text ?? '';
   const noteTokens = readTokens(note);
-  const prescribes = noteTokens.some((token) => is(token, 'perSide', 'rest', 'perWeek')) && !noteTokens.some((token) => is(token, 'word'));
+  const prescribes =
+    noteTokens.some((token) => is(token, 'perSide', 'rest', 'perWeek')) &&
+    !noteTokens.some((token) => is(token, 'word'));
 
   const targets = [
     cell('scheme')?.text,
@@ -140,8 +147,11 @@ function problemWithCell({ role, title, text, unit }: Cell): LineFlag | undefine
   if (!role || (role === 'order' && /superset|group/i.test(title) && !/^(?:[a-t]\d|\d+[a-h])/i.test(text))) {
     return { reason: 'noField', quote: `${title} ${text}`.trim() };
   }
-  if (['sets', 'reps', 'scheme', 'load', 'rest', 'time'].includes(role) && DATE.test(text)) return { reason: 'date', quote: text };
-  return (role === 'time' || role === 'distance') && !unit && /^[\d.,]+$/.test(text) ? { reason: 'noUnit', quote: text } : undefined;
+  if (['sets', 'reps', 'scheme', 'load', 'rest', 'time'].includes(role) && DATE.test(text))
+    return { reason: 'date', quote: text };
+  return (role === 'time' || role === 'distance') && !unit && /^[\d.,]+$/.test(text)
+    ? { reason: 'noUnit', quote: text }
+    : undefined;
 }
 
 /** Null for a line that is no row of the table, such as a heading between its rows. */
@@ -152,16 +162,28 @@ export function readTableRow(line: string, { delimiter, columns }: Table, usesPo
     const text = column.role === 'cue' ? written : withoutDecoration(written).replace(/^'|^"(?=.*"$)|(?<=^".*)"$/g, '');
     // Numbers in an untitled first column only count the rows.
     const isEmpty = /^(?:[–—/-]*|n\/a)$/i.test(text) || (index === 0 && !column.title && /^\d+\.?$/.test(text));
-    return isEmpty ? [] : [{ ...column, role: index === 0 && !column.title && /^\w\w$/.test(text) ? 'order' : column.role, text }];
+    return isEmpty
+      ? []
+      : [{ ...column, role: index === 0 && !column.title && /^\w\w$/.test(text) ? 'order' : column.role, text }];
   });
   const [day, week] = (['day', 'week'] as const).map((wanted) => cells.find(({ role }) => role === wanted)?.text);
   if (cells.length < 2 && (texts.length < 2 || !(day ?? week))) return null;
 
   // An unquoted decimal comma pushes the cells along, and lined-up text does not show which cell is empty.
-  const overflows = texts.slice(columns.length).some(Boolean) || cells.some(({ role, text }) => role === 'cue' && delimiter === ',' && /^\d+ ?(?:kg)?$/i.test(text));
+  const overflows =
+    texts.slice(columns.length).some(Boolean) ||
+    cells.some(({ role, text }) => role === 'cue' && delimiter === ',' && /^\d+ ?(?:kg)?$/i.test(text));
   const hasGaps = delimiter === SPACES && texts.length < columns.length && columns[texts.length - 1]?.role !== 'reps';
   if (overflows || hasGaps) return { content: '', flag: { reason: 'cellCount', quote: line.trim() } };
 
   const flag = cells.map(problemWithCell).find(Boolean);
-  return { content: writeRow(cells.filter((cell) => !problemWithCell(cell)), usesPounds), day, week, flag };
+  return {
+    content: writeRow(
+      cells.filter((cell) => !problemWithCell(cell)),
+      usesPounds,
+    ),
+    day,
+    week,
+    flag,
+  };
 }

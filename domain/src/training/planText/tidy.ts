@@ -38,11 +38,19 @@ export interface TidyLine {
 
 /** A line without what messengers, notes apps and Markdown add to it. */
 export function tidyLine(line: string): TidyLine {
-  const spaced = line.replace(/[\s\u200E]+/g, ' ').trim().replace(SENDER, '');
+  const spaced = line
+    .replace(/[\s\u200E]+/g, ' ')
+    .trim()
+    .replace(SENDER, '');
   // The coach's own words are kept as they are.
   if (/^(?:plan|cue):/i.test(spaced)) return { content: spaced, emphasised: false, listed: false };
 
-  const plain = withoutDecoration(spaced.replace(/^#+ /, '').replace(/^[=-]{2,} ?| ?[=-]{2,}$/g, '').replace(/^\* /, '- '));
+  const plain = withoutDecoration(
+    spaced
+      .replace(/^#+ /, '')
+      .replace(/^[=-]{2,} ?| ?[=-]{2,}$/g, '')
+      .replace(/^\* /, '- '),
+  );
   const content = plain.replace(BULLET, '').replace(LIST_NUMBER, '');
   return {
     content,

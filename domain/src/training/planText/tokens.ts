@@ -45,7 +45,10 @@ const sticky = (pattern: string): RegExp => new RegExp(pattern, 'iy');
 /** Tried before numbers, because they hold digits that count nothing. */
 const NUMBERED_PHRASES: [Kind, RegExp][] = [
   ['word', sticky(`(?:90[/-]90|5-10-5|5-0-5|[13]/[24](?= ${LETTER}))(?![/,.-]?\\d| ?${ANY_UNIT})`)],
-  ['word', sticky(`\\d+ ?[°º]|\\d+(?:-${LETTER}+)+|(?:zone|figure|level)[ -]\\d(?! ?x|\\d)|(?![xr])[a-z]\\d+(?![x\\d])`)],
+  [
+    'word',
+    sticky(`\\d+ ?[°º]|\\d+(?:-${LETTER}+)+|(?:zone|figure|level)[ -]\\d(?! ?x|\\d)|(?![xr])[a-z]\\d+(?![x\\d])`),
+  ],
   ['other', sticky('tempo:? ?\\d[\\dx:/.-]{2,}|(?:rpe|rir):? ?\\d+(?:[.-]\\d+)?')],
   // A minus sign on a weight means assistance.
   ['other', sticky('(?<![\\d%a-z])-\\d+(?:[.,]\\d+)? ?(?:kg|lb)s?|bw ?- ?\\d+')],
@@ -61,7 +64,10 @@ const PHRASES: [Kind, RegExp][] = [
   ['perSide', sticky(`(?<=\\d ?(?:reps|s|secs?)? ?/?)(?:each|ea|es|e\\.s)${END}(?! ${LETTER})`)],
   ['load', sticky(`(?:bw|body ?weight|(?:own|athlete's) choice)${UNIT_END}(?! (?!x|each|per|rest|for)${LETTER})`)],
   ['amount', sticky('no target')],
-  ['rest', sticky(`(?:no rest|rest|recovery|break|(?<=\\d ?\\w* )off|between (?:sets|rounds))${END}(?: for| of| ?[:=])?`)],
+  [
+    'rest',
+    sticky(`(?:no rest|rest|recovery|break|(?<=\\d ?\\w* )off|between (?:sets|rounds))${END}(?: for| of| ?[:=])?`),
+  ],
   ['rest', sticky('r[:=]? ?(?=\\d)')],
   ['label', sticky('(?:sets|reps) ?[:=](?= ?\\d)')],
   ['at', sticky(`@|w/|(?:at|with)${END}|(?:weight|load) ?[:=]`)],
@@ -73,8 +79,12 @@ const PHRASES: [Kind, RegExp][] = [
   ['word', sticky(`${LETTER}+(?:['-]${LETTER}+)*'?`)],
 ];
 
-const CLOCK = sticky(`(\\d{1,2})(?::|'| ?min ?|m)([0-5]\\d)(?:(?<=:\\d\\d)(?: ?mins?)?|(?<! \\d\\d)(?:s|")?| ?s(?:ecs?)?(?! rest))(?![\\d%]|${LETTER}(?<!x))`);
-const NUMBER = sticky(`\\d+(?:\\.\\d+)?|(?<![\\w.)])\\.\\d+|${SPELT}(?= (?:sets?|reps?|rounds?|min|sec))|(?<=sets? of )${SPELT}(?=$|[,.]| at | @)`);
+const CLOCK = sticky(
+  `(\\d{1,2})(?::|'| ?min ?|m)([0-5]\\d)(?:(?<=:\\d\\d)(?: ?mins?)?|(?<! \\d\\d)(?:s|")?| ?s(?:ecs?)?(?! rest))(?![\\d%]|${LETTER}(?<!x))`,
+);
+const NUMBER = sticky(
+  `\\d+(?:\\.\\d+)?|(?<![\\w.)])\\.\\d+|${SPELT}(?= (?:sets?|reps?|rounds?|min|sec))|(?<=sets? of )${SPELT}(?=$|[,.]| at | @)`,
+);
 const DECIMAL_COMMA = sticky('(?<!\\d,)\\d+,\\d(?![.,]?\\d)');
 const MEASURED = sticky(` ?(?!rep)${ANY_UNIT}`);
 const UNIT_PATTERNS = UNITS.map((unit) => [unit, sticky(` ?(?:${unit.pattern})${UNIT_END}`)] as const);
@@ -101,7 +111,12 @@ function numberAt(text: string, at: number, countsReps: boolean): Found | null {
 
   const clock = matchAt(CLOCK, text, at);
   if (clock) {
-    return { kind: 'amount', unit: CLOCK_UNIT, values: [Number(clock[1]) * 60 + Number(clock[2])], length: clock[0].length };
+    return {
+      kind: 'amount',
+      unit: CLOCK_UNIT,
+      values: [Number(clock[1]) * 60 + Number(clock[2])],
+      length: clock[0].length,
+    };
   }
 
   // Reps have no decimals, so "2x8,6" is a list, while "3x1,5 min" and "42,5" are not.

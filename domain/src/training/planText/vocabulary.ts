@@ -69,4 +69,5 @@ export const MOVEMENT = anyOf(
 export const NOT_COUNTED = /(?:plank|hold|wall ?sit|hang|carry|carries|sprint|run|jog)s?$/i;
 
 /** Exercises in which "20kg each side" is about the body's sides and not about the bar's. */
-export const ONE_SIDED = /lunge|split|single|\bone\b|\b1[- ]|\bs[la]\b|step|side|pallof|rotat|suitcase|(?:db|bell) row/i;
+export const ONE_SIDED =
+  /lunge|split|single|\bone\b|\b1[- ]|\bs[la]\b|step|side|pallof|rotat|suitcase|(?:db|bell) row/i;

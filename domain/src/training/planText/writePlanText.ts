@@ -11,7 +11,8 @@ import { LONGEST_DOUBTFUL_METRES } from './readSets';
 const STEP_UNITS = { kg: 'kg', percent: '%', reps: ' reps', seconds: 's' } as const;
 
 const oneLine = (text: string): string => text.replace(/\s+/g, ' ');
-const withUnit = (value: number | undefined, unit: string): string => (value === undefined ? '' : `${roundTo(value, 2)}${unit}`);
+const withUnit = (value: number | undefined, unit: string): string =>
+  value === undefined ? '' : `${roundTo(value, 2)}${unit}`;
 
 function writeAmounts({ reps, repsMax, seconds, metres, centimetres }: SetTarget, explicit: boolean): string {
   const range = repsMax && repsMax !== reps ? `${reps}-${repsMax}` : String(reps);
@@ -68,7 +69,9 @@ function writeDayHeading({ name, plannedMin, plannedRpe }: PlanDay, index: numbe
   const planned = [plannedMin && `${plannedMin} min`, `RPE ${plannedRpe}`].filter(Boolean).join(', ');
   const label = `Day ${index + 1}`;
   const plain = `${name === label ? label : `${label}: ${oneLine(name)}`} (${planned})`;
-  return readPlanText(plain).days[0]?.heading?.name === name ? plain : `${label}: ${quoted(oneLine(name))} (${planned})`;
+  return readPlanText(plain).days[0]?.heading?.name === name
+    ? plain
+    : `${label}: ${quoted(oneLine(name))} (${planned})`;
 }
 
 /** A plan as text for a message. `readPlanText` reads it back the same. */
