@@ -14,6 +14,7 @@ import { FlaggedAthletesSection } from '../load/FlaggedAthletesSection';
 import { WeekLoadSection } from '../load/WeekLoadSection';
 import { RecentWorkoutsSection } from '../progress/RecentWorkoutsSection';
 import { SyncNotice } from '../sync/SyncNotice';
+import { CheckInSection } from '../wellness/CheckInSection';
 import { TodayWorkoutSection } from '../workouts/TodayWorkoutSection';
 import { NextStepsSection } from './NextStepsSection';
 
@@ -50,6 +51,7 @@ export function HomeScreen(): ReactNode {
       <NextStepsSection />
       <TodayWorkoutSection />
       <FlaggedAthletesSection />
+      <CheckInSection />
       <TodayEventsSection />
       <UnreadChatsSection />
       <WeekLoadSection />
