@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MINUTE_MS } from '@fifthset/domain';
 import { IconButton, Screen } from '../../components/ui';
-import { useSignedInUser } from '../../context/user';
+import { useAccess, useSignedInUser } from '../../context/user';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
 import { firstName } from '../../utils/text';
@@ -14,6 +14,7 @@ import { FlaggedAthletesSection } from '../load/FlaggedAthletesSection';
 import { WeekLoadSection } from '../load/WeekLoadSection';
 import { RecentWorkoutsSection } from '../progress/RecentWorkoutsSection';
 import { SyncNotice } from '../sync/SyncNotice';
+import { TabataSection } from '../tabata/TabataSection';
 import { CheckInSection } from '../wellness/CheckInSection';
 import { TodayWorkoutSection } from '../workouts/TodayWorkoutSection';
 import { NextStepsSection } from './NextStepsSection';
@@ -22,6 +23,8 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
   const user = useSignedInUser();
+  // A coach may also play in someone else's team.
+  const trains = Object.keys(useAccess().coachesByTeam).length > 0 || user.role === 'athlete';
   const hour = new Date(useNow(10 * MINUTE_MS)).getHours();
 
   return (
@@ -50,8 +53,9 @@ export function HomeScreen(): ReactNode {
       <GuardianSection />
       <NextStepsSection />
       <TodayWorkoutSection />
+      <TabataSection />
       <FlaggedAthletesSection />
-      <CheckInSection />
+      {trains && <CheckInSection />}
       <TodayEventsSection />
       <UnreadChatsSection />
       <WeekLoadSection />
