@@ -9,8 +9,8 @@ import { Text } from './Text';
 
 const READ_MS = 3000;
 const UNDO_MS = 6000;
-/** Above a tab bar or a pinned footer. */
-const CLEARANCE = 92;
+/** Above the tallest thing that is pinned at the bottom, the rest bar. */
+const CLEARANCE = 144;
 
 interface Props {
   text: string;
