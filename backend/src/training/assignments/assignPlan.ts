@@ -1,18 +1,17 @@
 import { createHash } from 'node:crypto';
 import {
+  batchSlots,
   isCoachOf,
-  MAX_ASSIGNMENTS_PER_CALL,
   reachOf,
   Refusal,
   scheduleProblem,
-  scheduleSlots,
+  targetProblem,
   unique,
   weekPattern,
   withBatchIndex,
   type AssignmentBatch,
   type AssignTarget,
   type Audience,
-  type BatchTerms,
   type ParsedCallInput,
 } from '@fifthset/domain';
 import type { CallContext, Handler } from '../../server/area';
@@ -49,10 +48,6 @@ async function audienceOf(target: AssignTarget, { access, db, now }: CallContext
   };
 }
 
-function sizeOf({ plan, schedule, firstAthleteIds }: BatchTerms): number {
-  return firstAthleteIds.length * scheduleSlots(plan, schedule).length;
-}
-
 async function createBatch(
   identity: Pick<AssignmentBatch, 'id' | 'requestHash'>,
   { planId, target, schedule }: ParsedCallInput<'assignPlan'>,
@@ -80,9 +75,8 @@ async function createBatch(
     moves: {},
     withdrawals: [],
   });
-  // A team that is still empty is fine: its athletes get the plan as they join.
-  if (batch.firstAthleteIds.length === 0 && target.teamIds.length === 0) throw new Refusal('nobodyToAssign');
-  if (sizeOf(batch) > MAX_ASSIGNMENTS_PER_CALL) throw new Refusal('tooManyAssignments');
+  const unfit = targetProblem(target, batch.firstAthleteIds.length, batchSlots(batch).length);
+  if (unfit) throw new Refusal(unfit);
 
   await db.createMissing('assignmentBatches', [batch]);
   // Of two requests at once, both go on with the batch that was stored.
@@ -99,5 +93,6 @@ export const assignPlan: Handler<'assignPlan'> = async (request, context) => {
   if (batch.requestHash !== requestHash) throw new Refusal('alreadyAssigned');
 
   await alignBatch({ batchId: id }, context);
-  return { batchId: id, athletes: batch.firstAthleteIds.length, assignments: sizeOf(batch) };
+  const athletes = batch.firstAthleteIds.length;
+  return { batchId: id, athletes, assignments: athletes * batchSlots(batch).length };
 };

@@ -1,4 +1,6 @@
-import { scaleMinutes, workoutFor, type PlanContent } from '../plans';
+import type { LibraryExercise } from '../exercises';
+import { defaultItem, workoutFor, type PlanContent } from '../plans';
+import { scaleMinutes } from '../plans/duration';
 import type { Workout, WorkoutItem } from '../prescription';
 import type { WorkoutChange } from './calls';
 import type { Adjustment, Assignment } from './records';
@@ -28,9 +30,21 @@ export function adjustedWorkout(
   const items = workout.items.flatMap((planned) => {
     const adjustment = adjustments.find(({ itemId }) => itemId === planned.id) ?? { item: planned, week };
     const adjusted = adjustment.item ? carriedForward(plan, adjustment.item, adjustment.week, week) : [];
-    return adjusted.map((item) => ({ ...item, superset: planned.superset }));
+    // A coach's words to one athlete go through chat, where a guardian sees them, so only the plan's cue is shown.
+    const cue = adjustment.item?.exercise.id === planned.exercise.id ? planned.cue : '';
+    return adjusted.map((item) => ({ ...item, cue, superset: planned.superset }));
   });
   return { ...workout, items, plannedMin: scaleMinutes(workout.plannedMin, workout.items, items) };
+}
+
+/** An item with another exercise. Sets and reps stay where they mean the same; a load never suits another lift. */
+export function swappedItem(item: WorkoutItem, exercise: LibraryExercise): WorkoutItem {
+  if (exercise.id === item.exercise.id) return item;
+
+  const fresh = defaultItem(exercise, item.id);
+  const load = fresh.sets[0]?.load;
+  const alike = exercise.measure === item.exercise.measure && exercise.lowerIsBetter === item.exercise.lowerIsBetter;
+  return alike && load ? { ...fresh, restSec: item.restSec, sets: item.sets.map((set) => ({ ...set, load })) } : fresh;
 }
 
 /** The item that a change was made on. */
@@ -64,7 +78,7 @@ export function adjustmentsAfter(
     ...assignment.adjustments.filter(({ itemId }) => !itemIds.includes(itemId)),
     ...itemIds.map((itemId) => ({
       itemId,
-      item: replacement && { ...replacement, id: itemId },
+      item: replacement && { ...replacement, id: itemId, cue: '' },
       week: sameBatch ? origin.week : assignment.week,
     })),
   ];

@@ -1,6 +1,7 @@
 import { isCoachOf } from '../../account/permissions';
 import type { Access } from '../../account/records';
 import { unique, type Day } from '../../common';
+import { planContentSchema, type PlanContent } from '../plans/records';
 import type { Assignment, AssignmentBatch, Audience } from './records';
 import { scheduleSlots, type Slot } from './schedule';
 
@@ -46,6 +47,11 @@ export function isBatchWithdrawn({ audience }: BatchTerms): boolean {
 
 export function isBatchRunning(batch: AssignmentBatch, today: Day): boolean {
   return !isBatchWithdrawn(batch) && batch.lastDay >= today;
+}
+
+/** Whether the plan has been edited since the batch took its copy. Parsing puts both in the same key order. */
+export function isBatchBehind(batch: BatchTerms, plan: PlanContent): boolean {
+  return JSON.stringify(planContentSchema.parse(plan)) !== JSON.stringify(planContentSchema.parse(batch.plan));
 }
 
 /** A change for everyone in a batch takes a coach of every team in it. */

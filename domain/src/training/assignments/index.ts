@@ -5,3 +5,5 @@ export * from './calls';
 export * from './records';
 export * from './schedule';
 export * from './standing';
+export * from './target';
+export * from './weights';

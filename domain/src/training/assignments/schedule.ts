@@ -1,4 +1,4 @@
-import { addDays, dayRange, daysBetween, mondayOf, unique, weekdayOf, type Day } from '../../common';
+import { addDays, dayRange, mondayOf, unique, weekdayOf, type Day } from '../../common';
 import type { PlanContent } from '../plans/records';
 import type { AssignmentRefusal } from './calls';
 import type { Schedule } from './records';
@@ -31,7 +31,7 @@ export function proposedWeeks({ days }: PlanShape, today: Day): Extract<Schedule
 }
 
 export function isTooFarOff(day: Day, today: Day): boolean {
-  return Math.abs(daysBetween(today, day)) > FURTHEST_DAYS;
+  return day < addDays(today, -FURTHEST_DAYS) || day > addDays(today, FURTHEST_DAYS);
 }
 
 export function scheduleProblem(plan: PlanShape, schedule: Schedule, today: Day): AssignmentRefusal | null {

@@ -9,12 +9,11 @@ import { useLatestSessions } from './useLatestSessions';
 const KEPT_DATED = 40;
 const KEPT_UNDATED = 20;
 
-/** The user's next workouts, soonest first, kept on the device for a gym with no signal. */
-export function useOpenAssignments(): Loadable<Assignment[]> {
+/** The user's next workouts as the server last gave them, kept on the device for a gym with no signal. */
+export function useKeptAssignments(): Loadable<Assignment[]> {
   const waiting = [['athleteId', '==', useSignedInUser().id], ...WAITING] as const;
-  const sessions = useLatestSessions();
   // Neither query names a day, or tomorrow's offline start would ask for something that was never stored.
-  const stored = useDocumentUnion(
+  return useDocumentUnion(
     'assignments',
     [
       { where: [...waiting, ['dueDate', '>', '']], orderBy: ['dueDate', 'asc'], limit: KEPT_DATED },
@@ -22,6 +21,12 @@ export function useOpenAssignments(): Loadable<Assignment[]> {
     ],
     { keep: true },
   );
+}
+
+/** The user's workouts that are still to do, soonest first. */
+export function useOpenAssignments(): Loadable<Assignment[]> {
+  const stored = useKeptAssignments();
+  const sessions = useLatestSessions();
 
   return useMemo(
     () =>

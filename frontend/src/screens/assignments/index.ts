@@ -1,1 +1,5 @@
-export {};
+export { AssignmentScreen } from './AssignmentScreen';
+export { AssignScreen } from './AssignScreen';
+export { ReviewScreen } from './ReviewScreen';
+export { ScheduleScreen } from './ScheduleScreen';
+export { WorkingMaxesScreen } from './WorkingMaxesScreen';

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { completionOf, type Day } from '@fifthset/domain';
+import type { AthleteWork } from '../../types/assignments';
+import { formatDay } from '../../utils/dates';
+import { joinFacts } from '../../utils/text';
+import { Icon, Stack, Text, Touchable } from '../ui';
+import { GridCell, GridRow } from './Grid';
+import { STANDING_LOOKS } from './standings';
+
+interface Columns {
+  days: Day[];
+  stacked: boolean;
+}
+
+export function ReviewHeadings({ days, stacked, today }: Columns & { today: Day }): ReactNode {
+  const cells = days.map((day) => (
+    <Stack key={day} gap="none">
+      <Text variant="label" ink={day === today ? 'brand' : 'secondary'} center>
+        {formatDay(day, 'weekday')}
+      </Text>
+      <Text variant="strong" ink={day === today ? 'brand' : 'main'} center>
+        {formatDay(day, 'dayOfMonth')}
+      </Text>
+    </Stack>
+  ));
+  return <GridRow cells={cells} stacked={stacked} />;
+}
+
+interface Props extends Columns {
+  athlete: AthleteWork & { undated: number };
+  onOpenAthlete: () => void;
+  onOpen: (assignmentId: string) => void;
+}
+
+export function ReviewRow({ athlete, days, stacked, onOpenAthlete, onOpen }: Props): ReactNode {
+  const { t } = useTranslation('assignments');
+  const { trained, total } = completionOf(athlete.work.map(({ standing }) => standing));
+  const facts = joinFacts(
+    total > 0 && t('trainedOf', { trained, total }),
+    athlete.undated > 0 && t('review.undated', { count: athlete.undated }),
+  );
+
+  const name = (
+    <Touchable onPress={onOpenAthlete} style={styles.name}>
+      <Text variant="smallStrong">{athlete.name}</Text>
+      <Text variant="caption" ink="secondary">
+        {facts || t('review.nothing')}
+      </Text>
+    </Touchable>
+  );
+
+  const cells = days.map((day) =>
+    athlete.work
+      .filter(({ assignment }) => assignment.shownOn === day)
+      .map(({ assignment, standing }) => {
+        const { icon, tone } = STANDING_LOOKS[standing];
+        const word = t(`standing.${standing}`);
+        const label = t('review.cell', {
+          athlete: athlete.name,
+          day: formatDay(day, 'long'),
+          workout: assignment.workout.name,
+          word,
+        });
+        return (
+          <GridCell key={assignment.id} label={label} tone={tone} onPress={() => onOpen(assignment.id)}>
+            <Icon name={icon} ink={tone} size={18} />
+            {!stacked && (
+              <Text variant="caption" ink={tone} numberOfLines={1}>
+                {word}
+              </Text>
+            )}
+          </GridCell>
+        );
+      }),
+  );
+
+  return <GridRow name={name} cells={cells} stacked={stacked} />;
+}
+
+const styles = StyleSheet.create({ name: { justifyContent: 'center' } });

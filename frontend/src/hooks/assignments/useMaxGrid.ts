@@ -1,0 +1,76 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { compareNames, exerciseRecordId, suggestedMax, type WorkingMaxes } from '@fifthset/domain';
+import { useFeedback } from '../../context/feedback';
+import { useServices } from '../../context/services';
+import type { Athlete, Lift, MaxEntry } from '../../types/assignments';
+import type { Loadable } from '../../types/loadable';
+import { mapLoadable } from '../loadables';
+import { useAction, type Action } from '../useAction';
+import { useDocumentsByKey } from '../useDocuments';
+
+type MaxesByAthlete = Map<string, WorkingMaxes['byExercise']>;
+
+export function useStoredMaxes(athletes: readonly Athlete[]): Loadable<MaxesByAthlete> {
+  const athleteIds = athletes.map(({ id }) => id);
+  const stored = useDocumentsByKey('workingMaxes', athleteIds);
+  return useMemo(
+    () => mapLoadable(stored, (found) => new Map(found.map(({ id, byExercise }) => [id, byExercise]))),
+    [stored],
+  );
+}
+
+/** The exercises that are asked for, in that order, then all others in which someone has a max. */
+export function useLifts(athletes: readonly Athlete[], wanted: readonly Lift[]): Lift[] {
+  const known = [...(useStoredMaxes(athletes).data?.values() ?? [])]
+    .flatMap((maxes) => Object.entries(maxes).map(([id, { exerciseName }]) => ({ id, name: exerciseName })))
+    .sort((a, b) => compareNames(a.name, b.name));
+
+  const lifts = new Map<string, Lift>();
+  for (const lift of [...wanted, ...known]) if (!lifts.has(lift.id)) lifts.set(lift.id, lift);
+  return [...lifts.values()];
+}
+
+export interface MaxRow extends Athlete {
+  entries: MaxEntry[];
+}
+
+export function useMaxGrid(athletes: readonly Athlete[], lifts: readonly Lift[]): Loadable<MaxRow[]> {
+  const recordIds = athletes.flatMap((athlete) => lifts.map((lift) => exerciseRecordId(athlete.id, lift.id)));
+  const records = new Map(useDocumentsByKey('exerciseRecords', recordIds).data?.map((record) => [record.id, record]));
+
+  return mapLoadable(useStoredMaxes(athletes), (maxes) =>
+    athletes.map((athlete) => ({
+      ...athlete,
+      entries: lifts.map((lift) => {
+        const max = maxes.get(athlete.id)?.[lift.id];
+        const record = records.get(exerciseRecordId(athlete.id, lift.id));
+        return { athlete, lift, max, suggestion: record ? suggestedMax(record, max) : null };
+      }),
+    })),
+  );
+}
+
+/** Lists the increases and asks, because a mistyped set would otherwise raise every target at once. */
+export function useAcceptSuggestions(): Action<[MaxEntry[]]> {
+  const { t } = useTranslation('assignments');
+  const { confirm, toast } = useFeedback();
+  const { call } = useServices();
+
+  return useAction(async (entries) => {
+    const changes = entries.flatMap(({ athlete, lift, suggestion }) =>
+      suggestion ? { athleteId: athlete.id, name: athlete.name, exercise: lift, kg: suggestion.kg } : [],
+    );
+    const count = changes.length;
+    const lines = changes.map(({ name, exercise, kg }) => t('maxes.acceptLine', { name, lift: exercise.name, kg }));
+    const question = {
+      title: t('maxes.acceptTitle', { count }),
+      message: lines.join('\n'),
+      confirm: t('maxes.accept'),
+    };
+    if (!(await confirm(question))) return;
+
+    await call('setWorkingMaxes', { changes });
+    toast(t('maxes.saved', { count }));
+  });
+}

@@ -1,0 +1,96 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { managesAssignment, standingOf, type Assignment } from '@fifthset/domain';
+import { StandingBadge } from '../../components/assignments/StandingBadge';
+import { Button, Row, Screen, Stack, Text } from '../../components/ui';
+import { useAccess } from '../../context/user';
+import { useAssignment } from '../../hooks/assignments/useAssignment';
+import { useViewedAthlete } from '../../hooks/assignments/useAthletes';
+import { useStartWorkout } from '../../hooks/workouts/useStartWorkout';
+import type { AssignmentView } from '../../types/assignments';
+import type { ScreenProps } from '../../types/routes';
+import { formatDue, formatPlace } from '../../utils/assignments';
+import { formatDay } from '../../utils/dates';
+import { joinFacts } from '../../utils/text';
+import { AssignedWorkout } from './AssignedWorkout';
+import { AssignmentMenu } from './AssignmentMenu';
+import { AssignmentResult } from './AssignmentResult';
+import { SkipNotice } from './SkipNotice';
+import { SkipSheet } from './SkipSheet';
+import { WhenLoaded } from './WhenLoaded';
+
+function AthleteActions({ assignment }: { assignment: Assignment }): ReactNode {
+  const { t } = useTranslation('assignments');
+  const start = useStartWorkout();
+  const [skipping, setSkipping] = useState(false);
+
+  return (
+    <Row>
+      {assignment.status === 'open' && (
+        <Button variant="secondary" size="large" flex={1} label={t('skip.open')} onPress={() => setSkipping(true)} />
+      )}
+      <Button
+        size="large"
+        flex={3}
+        icon="play"
+        label={t('workout.start')}
+        busy={!start.ready}
+        onPress={() => start.assignment(assignment)}
+      />
+      {skipping && <SkipSheet assignment={assignment} onClose={() => setSkipping(false)} />}
+    </Row>
+  );
+}
+
+function AssignmentDetail(view: AssignmentView): ReactNode {
+  const { t } = useTranslation('assignments');
+  const { assignment, athlete } = view;
+  const { result, dueDate, shownOn, status } = assignment;
+  const isOwn = athlete.viewer === 'self';
+  const changeable = managesAssignment(useAccess(), assignment) && !result;
+  const place = joinFacts(
+    formatPlace(assignment),
+    result && dueDate && result.date !== dueDate && t('workout.trainedOn', { day: formatDay(result.date) }),
+  );
+
+  return (
+    <Screen
+      title={assignment.workout.name}
+      subtitle={isOwn ? undefined : athlete.name}
+      actions={changeable && <AssignmentMenu {...view} />}
+      footer={isOwn && !result && <AthleteActions assignment={assignment} />}
+    >
+      <Row top>
+        <Stack gap="none" grow>
+          <Text variant="heading">{formatDue(shownOn, athlete.today)}</Text>
+          {!!place && <Text ink="secondary">{place}</Text>}
+        </Stack>
+        <StandingBadge standing={standingOf(assignment, athlete.today)} />
+      </Row>
+      {status === 'skipped' && athlete.seesHealth && <SkipNotice {...view} />}
+      {result && athlete.seesHealth ? (
+        <AssignmentResult sessionId={result.sessionId} />
+      ) : (
+        <AssignedWorkout {...view} changeable={changeable} />
+      )}
+    </Screen>
+  );
+}
+
+function OfAthlete({ assignment }: { assignment: Assignment }): ReactNode {
+  return (
+    <WhenLoaded title={assignment.workout.name} query={useViewedAthlete(assignment.athleteId)}>
+      {(athlete) => <AssignmentDetail assignment={assignment} athlete={athlete} />}
+    </WhenLoaded>
+  );
+}
+
+export function AssignmentScreen({ route }: ScreenProps<'Assignment'>): ReactNode {
+  const { t } = useTranslation('assignments');
+
+  return (
+    <WhenLoaded title={t('workout.title')} query={useAssignment(route.params.assignmentId)}>
+      {(assignment) => <OfAthlete assignment={assignment} />}
+    </WhenLoaded>
+  );
+}
