@@ -1,11 +1,11 @@
-import { addDays } from '@fifthset/domain';
+import { addDays, dailyLoadId } from '@fifthset/domain';
 import { createTeam } from '../emulator/club';
 import { createEvent } from '../emulator/events';
 import type { Person } from '../emulator/localServer';
 import { pushesTo } from '../emulator/pushes';
 import { logSession } from '../emulator/sessions';
 import { expect, test } from './fixtures';
-import { button, figure, tab, text } from './steps';
+import { button, cutOffServer, figure, input, tab, text } from './steps';
 
 // A zone in which it is about noon, so that no day ends during a test.
 const hoursBehind = new Date().getUTCHours() - 12;
@@ -40,7 +40,7 @@ test('check 07: 2,400 of 6,000 shows 1.6 in high risk, and the coach is told', a
 
   await tab(page, 'Load').click();
   const rows = button(page, /Last 7 days/);
-  await expect(rows).toHaveText([/Ida Berg1\.6High risk/, /Ada Lund1Optimal/]);
+  await expect(rows).toHaveText([/Ida Berg1\.6High risk/, /Ada Lund1\.0Optimal/]);
   await page.getByRole('radio', { name: 'Seniors' }).click();
   await expect(rows).toHaveCount(1);
 
@@ -76,4 +76,21 @@ test('check 08: ten days show insufficient data, how long is left, weekly totals
   await bars.press('ArrowRight');
   await expect(text(page, 'Yesterday: 310')).toBeVisible();
   await expect(bars).toHaveAttribute('aria-valuetext', /Workouts 310$/);
+
+  await test.step('after a start with no server, an activity counts at once, and once after it has synced', async () => {
+    await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage).match(/replacedBy/g)?.length)).toBe(10);
+    const reconnect = await cutOffServer(page);
+    await page.goto('/activity');
+    await input(page, 'What did you do?').fill('Run');
+    await input(page, 'Minutes').fill('30');
+    await page.getByRole('radio', { name: '5, Hard' }).click();
+    await button(page, 'Save activity').click();
+    await expect(figure(page, 'Last 7 days', '2,460')).toBeVisible();
+
+    await reconnect();
+    await page.reload();
+    await expect.poll(() => server.db.get('dailyLoad', dailyLoadId(ida.id, today))).toMatchObject({ load: 450 });
+    await train(ida, { 0: 10 });
+    await expect(figure(page, 'Last 7 days', '2,470')).toBeVisible();
+  });
 });

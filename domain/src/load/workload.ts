@@ -76,7 +76,7 @@ export function formatRatio(ratio: number): string {
   const rounded = roundTo(ratio, 2);
   if (rounded === low && ratio < low) return (low - 0.01).toFixed(2);
   if ((rounded === optimal || rounded === caution) && ratio > rounded) return (rounded + 0.01).toFixed(2);
-  return String(rounded);
+  return rounded.toFixed(2).replace(/0$/, '');
 }
 
 /** Why the 4-week average is lower than the athlete's usual training, which makes the ratio read high. */

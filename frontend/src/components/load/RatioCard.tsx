@@ -41,7 +41,8 @@ export function RatioCard({ load, past, planned }: Props): ReactNode {
   const peak = peakOf(ahead);
   const offline = isRefusal(planned.error, 'noConnection');
 
-  const series: ChartSeries[] = [{ label: t('figures.ratio'), points: ratios(past) }];
+  const sinceFirstRatio = past.slice(past.findIndex(({ ratio }) => ratio !== null));
+  const series: ChartSeries[] = [{ label: t('figures.ratio'), points: ratios(sinceFirstRatio) }];
   if (peak) series.push({ label: t('ratio.planned'), points: ratios(ahead), dashed: true });
 
   return (

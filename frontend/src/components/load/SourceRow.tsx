@@ -9,7 +9,7 @@ import { formatLoad } from './bands';
 export const SOURCE_LOOKS = {
   workout: { name: 'barbell-outline', tone: 'accent' },
   event: { name: 'people-outline', tone: 'info' },
-  activity: { name: 'bicycle-outline', tone: 'neutral' },
+  activity: { name: 'bicycle-outline', tone: 'good' },
 } as const;
 
 /** One session or event of a day, and how its load comes about. */

@@ -29,6 +29,7 @@ export function explainBand(history: LoadHistory, today: Day): string {
     return count > 0 ? t('sentence.waiting', { ...loads, count }) : t('sentence.nothingLately');
   }
 
+  if (acute === 0) return t('sentence.rested', loads);
   const share = formatShare(Math.abs(ratio - 1));
   if (share === formatShare(0)) return t('sentence.level', loads);
   return t(ratio > 1 ? 'sentence.above' : 'sentence.below', { ...loads, share });

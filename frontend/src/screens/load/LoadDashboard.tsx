@@ -6,6 +6,7 @@ import { Button, ProgressBar, QueryView, Text } from '../../components/ui';
 import { useSignedInUser } from '../../context/user';
 import { useAthleteLoad } from '../../hooks/load/useAthleteLoad';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { WellnessTrendsSection } from '../wellness/WellnessTrendsSection';
 import { AthleteLinks } from './AthleteLinks';
 import { LoadCharts } from './LoadCharts';
 
@@ -41,6 +42,7 @@ export function LoadDashboard({
             </WorkloadCard>
             <AthleteLinks athleteId={athleteId} />
             {daysLeft !== null && <LoadCharts athleteId={athleteId} today={today} />}
+            <WellnessTrendsSection athleteId={athleteId} />
           </>
         );
       }}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import type { Day } from '@fifthset/domain';
-import { colors } from '../../../constants/theme';
 import { ChartFrame } from './ChartFrame';
 import { colorOf, type ChartProps, type ChartSeries } from './series';
 import { valueTicks } from './ticks';
@@ -34,14 +33,12 @@ export function BarChart({ barDays = 1, ...chart }: Props): ReactNode {
 
   return (
     <ChartFrame {...chart} slotDays={barDays} ticks={valueTicks(0, Math.max(1, ...blocks.map(({ to }) => to)), 1)}>
-      {({ width, height, x, y, slot, selected }) => {
+      {({ width, height, x, y, slot }) => {
         const bar = Math.max(1.5, Math.min(WIDEST_BAR, slot * BAR_SHARE));
-        const marker = bar / BAR_SHARE + 2;
 
         return (
           <View>
             <Svg width={width} height={height}>
-              <Rect x={x(selected) - marker / 2} width={marker} height={height} rx={3} fill={colors.text} opacity={0.12} />
               {blocks.map(({ day, from, to, color }, index) => (
                 <Rect
                   key={index}

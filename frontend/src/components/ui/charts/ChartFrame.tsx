@@ -30,13 +30,15 @@ interface Props extends ChartProps {
   ticks: readonly number[];
   /** How many days wide each point is: none for a line. */
   slotDays?: number;
+  /** Room at the left of the plot that the points stay out of. */
+  gutter?: number;
   children: (plot: Plot) => ReactNode;
 }
 
 const nameOf = (day: Day): string => `${formatDay(day, 'weekday')} ${formatDay(day, 'withYear')}`;
 
 /** What all charts share: the scales, both axes, the rules, the legend and choosing a day. */
-export function ChartFrame({ label, series, ticks, slotDays = 0, children, ...options }: Props): ReactNode {
+export function ChartFrame({ label, series, ticks, slotDays = 0, gutter = 0, children, ...options }: Props): ReactNode {
   const { format = formatNumber, formatTick = formatNumber, describeDay = nameOf, height = 180 } = options;
   const [width, setWidth] = useState(0);
   const [picked, setPicked] = useState<Day>();
@@ -46,13 +48,18 @@ export function ChartFrame({ label, series, ticks, slotDays = 0, children, ...op
   if (!first || !last) return null;
 
   const selected = [picked, options.selected].find((day) => day && days.includes(day)) ?? last;
-  const entries = series.map((one) => ({ series: one, value: valuesOn(one, selected).map((value) => format(value)).join(', ') }));
+  const entries = series.map((one) => ({
+    series: one,
+    value: valuesOn(one, selected)
+      .map((value) => format(value))
+      .join(', '),
+  }));
   const spoken = entries.map(({ series: one, value }) => value && `${one.label} ${value}`);
 
   const [min, max] = [Math.min(...ticks), Math.max(...ticks)];
   const span = daysBetween(first, last);
-  const dayWidth = (width - (slotDays ? 0 : spacing.lg)) / (span + slotDays || 1);
-  const x = (day: Day): number => width / 2 + (daysBetween(first, day) - span / 2) * dayWidth;
+  const dayWidth = (width - gutter - (slotDays ? 0 : spacing.lg)) / (span + slotDays || 1);
+  const x = (day: Day): number => (width + gutter) / 2 + (daysBetween(first, day) - span / 2) * dayWidth;
   const y = (value: number): number => PLOT_MARGIN + ((max - value) / (max - min)) * (height - 2 * PLOT_MARGIN);
 
   return (
@@ -80,6 +87,7 @@ export function ChartFrame({ label, series, ticks, slotDays = 0, children, ...op
                 {ticks.map((tick) => (
                   <View key={tick} style={[styles.rule, { top: y(tick) - 0.5 }]} />
                 ))}
+                <View style={[styles.cursor, { left: x(selected) - 0.5 }]} />
                 {children({ width, height, x, y, slot: dayWidth * slotDays, selected })}
               </View>
               <DayAxis first={first} last={last} stepDays={slotDays} width={width} x={x} />
@@ -93,5 +101,6 @@ export function ChartFrame({ label, series, ticks, slotDays = 0, children, ...op
 
 const styles = StyleSheet.create({
   values: { flexDirection: 'column-reverse', alignItems: 'flex-end', justifyContent: 'space-between' },
+  cursor: { position: 'absolute', top: 0, bottom: PLOT_MARGIN, width: 1, backgroundColor: colors.textSecondary },
   rule: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.divider },
 });

@@ -22,7 +22,7 @@ export function DayAxis({ first, last, stepDays, width, x }: Props): ReactNode {
   const labelWidth = LABEL_WIDTHS[pattern];
   // The last label may reach into its card's padding, and moves left if that is not enough.
   const furthestLeft = width + spacing.lg - labelWidth;
-  const room = Math.max(1, Math.floor(width / (labelWidth * 1.5 - spacing.lg)));
+  const room = Math.max(1, (x(last) - x(first)) / (labelWidth * 1.5 - spacing.lg));
 
   return (
     <View aria-hidden style={styles.axis}>

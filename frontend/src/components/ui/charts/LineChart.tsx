@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart as GiftedLine } from 'react-native-gifted-charts/dist/LineChart';
-import Svg, { Circle, Line } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 import { clamp, type Day } from '@fifthset/domain';
 import { colors, spacing, tones, typography, type Tone } from '../../../constants/theme';
 import { Text } from '../Text';
@@ -11,6 +11,7 @@ import { valueTicks } from './ticks';
 
 /** Dots any closer than this would hide their line. */
 const DOT_SPACING = 14;
+const ZONE_LABEL_WIDTH = 48;
 
 export interface ChartZone {
   label: string;
@@ -82,15 +83,15 @@ function RunLine({ run: { series, points }, plot: { x, y, width, height } }: { r
 }
 
 function Dots({ runs, plot: { x, y, width, height, selected } }: { runs: Run[]; plot: Plot }): ReactNode {
-  const roomy = new Set(runs.flatMap(({ points }) => points.map(({ day }) => day))).size * DOT_SPACING <= width;
-  const dots = runs.flatMap(({ series, points }) =>
-    points.filter(({ day }) => roomy || points.length === 1 || day === selected).map((dot) => ({ ...dot, series })),
-  );
+  const dots = runs.flatMap(({ series, points }) => {
+    const places = points.map(({ day }) => x(day));
+    const roomy = Math.max(...places) - Math.min(...places) >= (points.length - 1) * DOT_SPACING;
+    return points.filter(({ day }) => roomy || day === selected).map((dot) => ({ ...dot, series }));
+  });
 
   return (
     <View style={styles.layer}>
       <Svg width={width} height={height}>
-        <Line x1={x(selected)} x2={x(selected)} y1={PLOT_MARGIN} y2={height - PLOT_MARGIN} stroke={colors.outline} />
         {dots.map(({ day, value, series }, index) => (
           <Circle
             key={index}
@@ -120,9 +121,10 @@ export function LineChart({ range = [], zones = [], ...chart }: Props): ReactNod
   const runs = chart.series.flatMap(unbrokenRuns).reverse();
   const values = [...range, ...runs.flatMap(({ points }) => points.map(({ value }) => value))];
   if (values.length === 0) return null;
+  const ticks = valueTicks(Math.min(...values), Math.max(...values), values.every(Number.isInteger) ? 1 : 0.01);
 
   return (
-    <ChartFrame {...chart} ticks={valueTicks(Math.min(...values), Math.max(...values))}>
+    <ChartFrame {...chart} ticks={ticks} gutter={zones.length > 0 ? ZONE_LABEL_WIDTH : 0}>
       {(plot) => (
         <>
           {zones.map((zone) => (
