@@ -58,8 +58,8 @@ export function readTable<Column extends string>(
     unique(placesIn(cells).flatMap(([place]) => place ?? [])).length === wanted.length;
 
   for (const delimiter of DELIMITERS) {
-    const { data, errors } = Papa.parse<string[]>(text, { delimiter });
-    const lines = data.map((cells) => cells.map((cell) => cell.normalize().replace(/\s+/g, ' ').trim()));
+    const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { delimiter });
+    const lines = data.map((cells) => cells.map((cell) => cell.normalize('NFKC').replace(/\s+/g, ' ').trim()));
     const header = lines.find(isHeader);
     if (!header) continue;
     if (errors[0]) throw new SetupError(`Line ${(errors[0].row ?? 0) + 1}: ${errors[0].message}.`);
