@@ -1,4 +1,8 @@
+import { addDays, localDay } from '@fifthset/domain';
 import type { Person } from './localServer';
+
+/** The birth date of someone who is 15, whenever the tests run. */
+export const AGED_15 = addDays(localDay(Date.now()), -15 * 366);
 
 export interface TestTeam {
   id: string;

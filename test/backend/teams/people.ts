@@ -1,9 +1,7 @@
-import { addDays, localDay, type RefusalCode } from '@fifthset/domain';
 import { expect } from 'vitest';
+import type { RefusalCode } from '@fifthset/domain';
+import { AGED_15 } from '../../emulator/club';
 import type { LocalServer, Person, PersonDetails } from '../../emulator/localServer';
-
-/** The birth date of someone who is 15, whenever the tests run. */
-export const AGED_15 = addDays(localDay(Date.now()), -15 * 366);
 
 export const refused = (call: Promise<unknown>, code: RefusalCode) => expect(call).rejects.toMatchObject({ code });
 

@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/feedback';
 import { useServices } from '../../context/services';
 import { useWorkspace } from '../../context/workspace';
+import type { Stores } from '../../store';
 import { useAction, type Action } from '../useAction';
+
+function unfinishedWork({ liveWorkout, outbox }: Stores): 'running' | 'unsynced' | null {
+  if (liveWorkout.getState().open) return 'running';
+  return outbox.getState().entries.length > 0 ? 'unsynced' : null;
+}
 
 export function useSignOut(): Action {
   const { t } = useTranslation('account');
@@ -11,8 +17,8 @@ export function useSignOut(): Action {
   const { confirm } = useFeedback();
 
   return useAction(async () => {
-    const unsynced = stores.outbox.getState().entries.length > 0;
-    const warning = { title: t('signOut.title'), message: t('signOut.unsynced'), confirm: t('signOut.action') };
-    if (!unsynced || (await confirm(warning))) await accounts.signOut();
+    const work = unfinishedWork(stores);
+    const warning = work && { ...t(`signOut.${work}`, { returnObjects: true }), confirm: t('signOut.action') };
+    if (!warning || (await confirm(warning))) await accounts.signOut();
   });
 }

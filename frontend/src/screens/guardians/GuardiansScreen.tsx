@@ -1,41 +1,14 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { guardianInviteSchema } from '@fifthset/domain';
-import { EmailInput } from '../../components/account/EmailInput';
-import { Button, EmptyState, Field, QueryList, Screen, Sheet, SubmitButton, Text } from '../../components/ui';
-import { useServices } from '../../context/services';
+import { EmptyState, QueryList, Screen, Text } from '../../components/ui';
 import { useIsMinor } from '../../hooks/account/useIsMinor';
 import { useOwnGuardians } from '../../hooks/guardians/useGuardianLinks';
-import { useAppForm } from '../../hooks/useAppForm';
+import { InviteGuardianButton } from './InviteGuardianButton';
 import { OwnGuardianCard } from './OwnGuardianCard';
-
-function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation('guardians');
-  const { call } = useServices();
-  const form = useAppForm(guardianInviteSchema, { email: '' }, (invite) =>
-    call('inviteGuardian', invite).then(onClose),
-  );
-
-  return (
-    <Sheet title={t('own.invite')} onClose={onClose} footer={<SubmitButton form={form} label={t('own.create')} />}>
-      <Field
-        form={form}
-        name="email"
-        as={EmailInput}
-        label={t('own.email')}
-        hint={t('own.emailHint')}
-        autoFocus
-        autoComplete="off"
-        onSubmitEditing={form.submit}
-      />
-    </Sheet>
-  );
-}
 
 export function GuardiansScreen(): ReactNode {
   const { t } = useTranslation('guardians');
   const links = useOwnGuardians();
-  const [inviting, setInviting] = useState(false);
 
   if (!useIsMinor()) {
     return (
@@ -46,11 +19,7 @@ export function GuardiansScreen(): ReactNode {
   }
 
   return (
-    <Screen
-      title={t('own.title')}
-      scroll={false}
-      footer={<Button size="large" label={t('own.invite')} onPress={() => setInviting(true)} />}
-    >
+    <Screen title={t('own.title')} scroll={false} footer={<InviteGuardianButton size="large" />}>
       <QueryList
         query={links}
         header={<Text ink="secondary">{t('own.about')}</Text>}
@@ -58,7 +27,6 @@ export function GuardiansScreen(): ReactNode {
         skeleton={[130]}
         renderItem={(link) => <OwnGuardianCard link={link} />}
       />
-      {inviting && <InviteSheet onClose={() => setInviting(false)} />}
     </Screen>
   );
 }

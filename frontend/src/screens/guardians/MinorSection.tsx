@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Membership } from '@fifthset/domain';
 import { PromptCard } from '../../components/guardians/PromptCard';
-import { Button, IconButton, IconTile, ListRow, RowGroup, Section } from '../../components/ui';
+import { IconButton, IconTile, ListRow, RowGroup, Section } from '../../components/ui';
 import { useServices } from '../../context/services';
 import { useAccess } from '../../context/user';
 import { useIsMinor } from '../../hooks/account/useIsMinor';
@@ -11,6 +11,7 @@ import { useTeamsJoined } from '../../hooks/teams/useTeamsJoined';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { InviteButtons } from './InviteButtons';
+import { InviteGuardianButton } from './InviteGuardianButton';
 
 function MissingGuardian(): ReactNode {
   const { t } = useTranslation('guardians');
@@ -35,7 +36,7 @@ function MissingGuardian(): ReactNode {
         </PromptCard>
       ) : (
         <PromptCard icon="shield-checkmark-outline" title={t('own.empty')} text={t('own.emptyHelp')}>
-          <Button variant="outline" size="small" label={t('own.invite')} onPress={manage} />
+          <InviteGuardianButton variant="outline" size="small" />
         </PromptCard>
       )}
     </Section>
