@@ -1,21 +1,11 @@
 import { z } from 'zod';
 import { planDraftSchema } from '@fifthset/domain';
+import type { KeptDraft } from '../types/plans';
 import type { StoreDefinition } from './persistedStore';
 
-const keptDraftSchema = z.object({
-  /** Chosen when the builder opens, so that saving twice can't make two plans. */
-  planId: z.string(),
-  /** False when the draft changes a plan that was saved before. */
-  isNew: z.boolean(),
-  draft: planDraftSchema,
-});
-export type KeptDraft = z.infer<typeof keptDraftSchema>;
-
-const schema = z.object({ drafts: z.array(keptDraftSchema) });
-
-export const planDrafts: StoreDefinition<z.infer<typeof schema>> = {
+export const planDrafts: StoreDefinition<{ drafts: KeptDraft[] }> = {
   key: 'planDrafts',
-  schema,
+  schema: z.object({ drafts: z.array(z.object({ planId: z.string(), isNew: z.boolean(), draft: planDraftSchema })) }),
   migrations: [],
   initial: { drafts: [] },
 };

@@ -1,9 +1,41 @@
 import { randomId } from '../../common';
+import { MAX_ITEMS_PER_WORKOUT } from '../prescription';
 import { usualStep } from './itemEdits';
 import { insertedAt, movedTo } from './ordering';
 import { activeStep, stepTargets, type DayDraft, type ItemDraft, type PlanDraft } from './planDraft';
 import { MAX_PLAN_DAYS } from './records';
-import { tidySupersets } from './supersets';
+import { supersetLabels, tidySupersets } from './supersets';
+
+export function itemsOfDay({ days }: PlanDraft, dayId: string): ItemDraft[] {
+  return days.find(({ id }) => id === dayId)?.items ?? [];
+}
+
+interface ItemPlace {
+  item: ItemDraft;
+  index: number;
+  isLast: boolean;
+  /** Whether its day can take another row. */
+  hasRoom: boolean;
+  supersetLabel: string | null;
+  joinedAbove: boolean;
+}
+
+/** A row and where it stands among the others. Null once it has been removed. */
+export function placeOfItem(draft: PlanDraft, dayId: string, itemId: string): ItemPlace | null {
+  const items = itemsOfDay(draft, dayId);
+  const index = items.findIndex(({ id }) => id === itemId);
+  const item = items[index];
+  if (!item) return null;
+
+  return {
+    item,
+    index,
+    isLast: index === items.length - 1,
+    hasRoom: items.length < MAX_ITEMS_PER_WORKOUT,
+    supersetLabel: supersetLabels(items)[index] ?? null,
+    joinedAbove: item.superset !== null && item.superset === items[index - 1]?.superset,
+  };
+}
 
 export function withDayChanged(
   draft: PlanDraft,

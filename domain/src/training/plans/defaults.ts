@@ -1,5 +1,5 @@
 import { exerciseInfo, type ExerciseInfo, type LibraryExercise, type Measure } from '../exercises';
-import { DEFAULT_REST_SEC, type SetTarget, type WorkoutItem } from '../prescription';
+import { DEFAULT_REST_SEC, type SetTarget, type TargetLoad, type WorkoutItem } from '../prescription';
 
 export const DEFAULT_PLANNED_RPE = 5;
 
@@ -19,11 +19,15 @@ export function needsWeight({ measure, category }: ExerciseInfo): boolean {
   return measure === 'weightReps' || (measure === 'distance' && category === 'strength');
 }
 
+export function unsetLoad(exercise: ExerciseInfo): TargetLoad {
+  return { kind: needsWeight(exercise) ? 'choice' : 'bodyweight' };
+}
+
 export function defaultItem(exercise: LibraryExercise, id: string): WorkoutItem {
   const set: SetTarget = {
     // A sprint's time is its result, not its target.
     ...(!exercise.lowerIsBetter && DEFAULT_AMOUNTS[exercise.measure]),
-    load: { kind: needsWeight(exercise) ? 'choice' : 'bodyweight' },
+    load: unsetLoad(exercise),
   };
   return {
     id,

@@ -6,6 +6,8 @@ export * from './itemEdits';
 export * from './parseTargetCell';
 export * from './planDraft';
 export * from './records';
+export * from './starters';
 export { runsOf, supersetLabels, toggleSuperset } from './supersets';
 export * from './targetsDraft';
+export * from './weekByWeek';
 export * from './workoutFor';

@@ -90,10 +90,10 @@ export function activeStep(item: ItemDraft): ItemDraft['step'] {
   return item.step && stepTargets(item).includes(item.step.on) ? item.step : null;
 }
 
-/** Null while any field is wrong. */
-export function fromItemDraft(draft: ItemDraft): Omit<PlanItem, 'dayId'> | null {
+/** Null while any field is wrong. In a plan of one week there is nothing to step to. */
+export function fromItemDraft(draft: ItemDraft, severalWeeks: boolean): Omit<PlanItem, 'dayId'> | null {
   const item = fromTargetsDraft(draft);
-  const step = activeStep(draft);
+  const step = severalWeeks && activeStep(draft);
   if (!item || !step) return item && { ...item, weeklyStep: null };
 
   const { data: amount } = stepAmountSchema(step.on).safeParse(step.amount);
@@ -106,7 +106,7 @@ export function estimateDraftMinutes({ items }: DayDraft): number {
 }
 
 export type PlanDraftProblem =
-  { reason: 'noName' } | { reason: 'emptyDay' | 'minutes' | 'tooManySets' | 'targets'; dayId: string; name: string };
+  { reason: 'noName' } | { reason: 'emptyDay' | 'minutes' | 'tooManySets' | 'targets'; dayIndex: number; name: string };
 
 /** The plan that a draft stands for, or the first thing that keeps it from being one. */
 export function fromPlanDraft(draft: PlanDraft, nameDay: DayNamer): PlanContent | PlanDraftProblem {
@@ -120,20 +120,21 @@ export function fromPlanDraft(draft: PlanDraft, nameDay: DayNamer): PlanContent 
     days: [],
     items: [],
   };
-  for (const [index, day] of draft.days.entries()) {
+  for (const [dayIndex, day] of draft.days.entries()) {
     const { id: dayId, plannedMin = null, plannedRpe } = day;
-    const name = day.name.trim() || nameDay(index);
-    if (day.items.length === 0) return { reason: 'emptyDay', dayId, name };
-    if (!field.minutes.nullable().safeParse(plannedMin).success) return { reason: 'minutes', dayId, name };
+    const name = day.name.trim() || nameDay(dayIndex);
+    if (day.items.length === 0) return { reason: 'emptyDay', dayIndex, name };
+    if (!field.minutes.nullable().safeParse(plannedMin).success) return { reason: 'minutes', dayIndex, name };
 
     const items: PlanItem[] = [];
     for (const itemDraft of day.items) {
-      const item = fromItemDraft(draft.weeks > 1 ? itemDraft : { ...itemDraft, step: null });
-      if (!item) return { reason: 'targets', dayId, name: itemDraft.exercise.name };
+      const item = fromItemDraft(itemDraft, draft.weeks > 1);
+      if (!item) return { reason: 'targets', dayIndex, name: itemDraft.exercise.name };
       items.push({ ...item, dayId });
     }
     // More could be planned but never logged.
-    if (sum(items.map(({ sets }) => sets.length)) > MAX_SETS_PER_WORKOUT) return { reason: 'tooManySets', dayId, name };
+    if (sum(items.map(({ sets }) => sets.length)) > MAX_SETS_PER_WORKOUT)
+      return { reason: 'tooManySets', dayIndex, name };
 
     plan.days.push({ id: dayId, name, plannedMin, plannedRpe });
     plan.items.push(...items);

@@ -8,9 +8,8 @@ import {
   type ExerciseDetails,
   type LibraryExercise,
 } from '@fifthset/domain';
-import { useWorkspace } from '../../context/workspace';
 import type { AppForm } from '../../types/form';
-import { usePlans } from '../plans/usePlans';
+import { usePlans, useSavePlan } from '../plans/usePlans';
 import { useAppForm } from '../useAppForm';
 import { useOwnExercises, useSaveExercise } from './useExercises';
 
@@ -20,10 +19,10 @@ export function useExerciseForm(
   onSaved: (exercise: LibraryExercise) => void,
 ): AppForm<ExerciseDetails> {
   const { t } = useTranslation('exercises');
-  const { sync } = useWorkspace();
   const { data: own = [] } = useOwnExercises();
   const { data: plans = [] } = usePlans();
   const saveExercise = useSaveExercise();
+  const savePlan = useSavePlan();
   const before = 'id' in initial ? initial : undefined;
   // Ready for the category to become Jump. Under any other it is dropped on saving.
   const values = initial.category === 'jump' ? initial : { ...initial, jumpsPerRep: 1 };
@@ -41,7 +40,7 @@ export function useExerciseForm(
   return useAppForm(schema, values, async (details) => {
     const saved = await saveExercise({ ...withoutStrayTraits(details), id: before?.id });
     const changed = before ? plansWithExerciseUpdated(plans, before, saved) : [];
-    for (const record of changed) await sync.save({ collection: 'plans', record });
+    await Promise.all(changed.map(savePlan));
     onSaved(saved);
   });
 }

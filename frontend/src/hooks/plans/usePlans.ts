@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { Plan } from '@fifthset/domain';
+import { newOwnedId, type Plan, type PlanContent } from '@fifthset/domain';
 import { useWorkspace } from '../../context/workspace';
 import type { Loadable } from '../../types/loadable';
 import { mapLoadable } from '../loadables';
@@ -20,4 +20,14 @@ export function usePlan(planId: string | null): Loadable<Plan | null> {
   const stored = useDocument('plans', planId);
 
   return useMemo(() => (kept ? { ...stored, data: kept, error: null } : stored), [kept, stored]);
+}
+
+/** Resolves with the plan's id once it is safe on the device. Without an id it makes a new plan. */
+export function useSavePlan(): (plan: PlanContent & { id?: string; archived?: boolean }) => Promise<string> {
+  const { userId, sync } = useWorkspace();
+
+  return async ({ id = newOwnedId(userId), archived = false, ...content }) => {
+    await sync.save({ collection: 'plans', record: { ...content, id, ownerId: userId, archived } });
+    return id;
+  };
 }

@@ -1,1 +1,3 @@
-export {};
+export { PlanBuilderScreen } from './builder/PlanBuilderScreen';
+export { PlanScreen } from './PlanScreen';
+export { TrainingScreen } from './TrainingScreen';

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Shortcuts } from '../../components/plans/Shortcuts';
+import { Button, Stack } from '../../components/ui';
+import { useAssignsToOthers } from '../../hooks/plans/useAssignsToOthers';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useStartWorkout } from '../../hooks/workouts/useStartWorkout';
+
+const FOR_COACHES = [
+  ['Review', 'grid-outline'],
+  ['WorkingMaxes', 'speedometer-outline'],
+] as const;
+
+const FOR_EVERYONE = [
+  ['Schedule', 'calendar-number-outline'],
+  ['History', 'time-outline'],
+  ['Progress', 'trending-up-outline'],
+  ['Exercises', 'barbell-outline'],
+  ['Tabata', 'timer-outline'],
+  ['PastePlan', 'clipboard-outline'],
+] as const;
+
+export function ShortcutsSection(): ReactNode {
+  const { t } = useTranslation('plans');
+  const navigation = useAppNavigation();
+  const start = useStartWorkout();
+  const routes = useAssignsToOthers() ? [...FOR_COACHES, ...FOR_EVERYONE] : FOR_EVERYONE;
+
+  return (
+    <Stack gap="sm">
+      <Shortcuts
+        shortcuts={routes.map(([route, icon]) => ({
+          icon,
+          label: t(`shortcuts.${route}`),
+          onPress: () => navigation.navigate(route),
+        }))}
+      />
+      <Button variant="secondary" icon="play" label={t('shortcuts.emptyWorkout')} onPress={() => start.empty()} />
+    </Stack>
+  );
+}
