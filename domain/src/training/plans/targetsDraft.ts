@@ -66,15 +66,15 @@ function isMeasured({ measure }: ExerciseInfo, name: string): boolean {
   return MEASURE_VALUES[measure].shown.some((shown) => shown === name);
 }
 
-function amountSchema(name: AmountName, { reps, repsMax }: TargetRow): z.ZodType {
-  if (name === 'reps' && repsMax !== undefined) return setValueSchemas.reps;
+function amountSchema(name: AmountName, { reps, repsMax }: TargetRow, { amounts }: TargetsDraft): z.ZodType {
+  if (name === 'reps' && amounts.includes('repsMax') && repsMax !== undefined) return setValueSchemas.reps;
   if (name === 'repsMax' && reps) return setValueSchemas.reps.min(reps).optional();
   return setTargetSchema.shape[name];
 }
 
 /** The fields of one row, each with the rule that it must pass. */
 export function targetCells(draft: TargetsDraft, row: TargetRow): TargetCell[] {
-  const cells = draft.amounts.map((name): TargetCell => ({ name, value: row[name], schema: amountSchema(name, row) }));
+  const cells = draft.amounts.map((name): TargetCell => ({ name, value: row[name], schema: amountSchema(name, row, draft) }));
   if (!draft.perSet) cells.unshift({ name: 'setCount', value: draft.setCount, schema: setCountSchema });
   if (isMeasured(draft.exercise, 'weightKg') || row.weightMode !== 'bodyweight') {
     const schema = row.weightMode === 'percent' ? percentSchema : setValuesSchema.shape.weightKg;

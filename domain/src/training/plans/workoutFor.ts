@@ -29,8 +29,16 @@ function stepsTaken({ lighterWeeks }: PlanContent, week: number): number {
   return week - 1 - unique(lighterWeeks).filter((lighter) => lighter > 1 && lighter <= week).length;
 }
 
+function heaviness({ load }: SetTarget): number {
+  if (load.kind === 'percent') return load.percent;
+  return load.kind === 'kg' ? load.kg : 0;
+}
+
+/** The heavier half stays. Cutting a ramp short would lower the load that a lighter week is meant to hold. */
 function withHalfTheSets(item: WorkoutItem): WorkoutItem {
-  return { ...item, sets: item.sets.slice(0, Math.ceil(item.sets.length / 2)) };
+  const heaviestFirst = [...item.sets.entries()].sort(([, a], [, b]) => heaviness(b) - heaviness(a));
+  const kept = heaviestFirst.slice(0, Math.ceil(item.sets.length / 2)).map(([index]) => index);
+  return { ...item, sets: item.sets.filter((_, index) => kept.includes(index)) };
 }
 
 /** One day of a plan as it is trained in one week. */

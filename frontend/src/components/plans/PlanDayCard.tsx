@@ -10,13 +10,18 @@ import { Button, Card, Icon, Row, Stack, Text, Touchable } from '../ui';
 import { ExerciseName } from './ExerciseName';
 import { WeekByWeek } from './WeekByWeek';
 
+export interface DayStart {
+  ready: boolean;
+  run: (workout: Workout) => void;
+}
+
 interface Props {
   plan: PlanContent;
   day: PlanDay;
   /** Null shows every week. */
   week: number | null;
   initiallyOpen: boolean;
-  onStart?: (workout: Workout) => void;
+  start?: DayStart;
 }
 
 function OneWeek({ items }: Pick<Workout, 'items'>): ReactNode {
@@ -42,7 +47,7 @@ function OneWeek({ items }: Pick<Workout, 'items'>): ReactNode {
   });
 }
 
-export function PlanDayCard({ plan, day, week, initiallyOpen, onStart }: Props): ReactNode {
+export function PlanDayCard({ plan, day, week, initiallyOpen, start }: Props): ReactNode {
   const { t } = useTranslation('plans');
   const [open, setOpen] = useState(initiallyOpen);
   const workout = workoutFor(plan, day.id, week ?? 1);
@@ -67,13 +72,14 @@ export function PlanDayCard({ plan, day, week, initiallyOpen, onStart }: Props):
       {open && (
         <Stack style={styles.body}>
           {week === null ? <WeekByWeek plan={plan} dayId={day.id} /> : <OneWeek items={items} />}
-          {onStart && week !== null && (
+          {start && week !== null && (
             <Button
               variant="outline"
               icon="play"
               label={t('day.start')}
               spokenLabel={alone ? undefined : t('day.startNamed', { name: day.name })}
-              onPress={() => onStart(workout)}
+              busy={!start.ready}
+onPress={() => start.run(workout)}
             />
           )}
         </Stack>

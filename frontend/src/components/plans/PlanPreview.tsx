@@ -1,22 +1,20 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sum, weekNumbers, workoutFor, type PlanContent, type Workout } from '@fifthset/domain';
+import { sum, weekNumbers, workoutFor, type PlanContent } from '@fifthset/domain';
 import { formatNumber } from '../../utils/numbers';
 import { Chips, Figures, Notice, Stack } from '../ui';
-import { PlanDayCard } from './PlanDayCard';
+import { PlanDayCard, type DayStart } from './PlanDayCard';
 
 /** A longer plan opens with only its first day unfolded. */
 const MOST_ITEMS_UNFOLDED = 24;
 
 interface Props {
   plan: PlanContent;
-  onStart?: (workout: Workout) => void;
-  /** Goes between the figures and the days. */
-  children?: ReactNode;
+  start?: DayStart;
 }
 
 /** A plan's figures, and its days as they are trained in one week or across all of them. */
-export function PlanPreview({ plan, onStart, children }: Props): ReactNode {
+export function PlanPreview({ plan, start }: Props): ReactNode {
   const { t } = useTranslation('plans');
   const [chosenWeek, setWeek] = useState<number | null>(1);
   const { weeks, days, items, lighterWeeks } = plan;
@@ -41,7 +39,6 @@ export function PlanPreview({ plan, onStart, children }: Props): ReactNode {
           },
         ]}
       />
-      {children}
       {weeks > 1 && (
         <Chips
           filter
@@ -59,7 +56,7 @@ export function PlanPreview({ plan, onStart, children }: Props): ReactNode {
           day={day}
           week={week}
           initiallyOpen={index === 0 || items.length <= MOST_ITEMS_UNFOLDED}
-          onStart={onStart}
+          start={start}
         />
       ))}
     </Stack>

@@ -45,12 +45,12 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>): ReactNod
     >
       <RecordView query={query} skeleton={[72, 320]}>
         {(found) => (
-          <PlanPreview plan={found} onStart={(workout) => start.plan(planId, workout)}>
+<>
             {hasDraft && (
               <Notice tone="caution" text={t('drafts.changes')} action={{ label: t('drafts.resume'), onPress: edit }} />
             )}
-            <PlanAssignmentsSection planId={planId} />
-          </PlanPreview>
+<PlanPreview plan={found} start={{ ready: start.ready, run: (workout) => start.plan(planId, workout) }} />
+<PlanAssignmentsSection planId={planId} /></>
         )}
       </RecordView>
     </Screen>

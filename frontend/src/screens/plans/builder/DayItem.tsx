@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -35,9 +35,9 @@ export function DayItem({ store, dayId, itemId }: Props): ReactNode {
 
   // Screen readers and keyboards reorder from the menu instead.
   const handle = (
-    <Sortable.Handle style={styles.handle}>
+    <Sortable.Handle><View testID="drag-handle" style={styles.handle}>
       <Icon name="reorder-two" size={22} />
-    </Sortable.Handle>
+    </View></Sortable.Handle>
   );
   const menu = (
     <Menu
