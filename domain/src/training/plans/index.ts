@@ -1,6 +1,6 @@
 export * from './dayEdits';
 export * from './defaults';
-export { estimateMinutes } from './duration';
+export * from './duration';
 export * from './exerciseUpdates';
 export * from './itemEdits';
 export * from './parseTargetCell';
