@@ -16,8 +16,14 @@ async function chooseFromMenu(page: Page, owner: string, action: string) {
   await button(page.getByRole('dialog'), action).click();
 }
 
-test('six exercises at 3 × 5 @ 60 kg take at most 15 taps from Home, and assigning them at most 5 more', async ({ server, openPhone }) => {
-  const [coach, athlete] = await Promise.all([server.signUp('Cora Lind', { role: 'coach' }), server.signUp('Ida Berg')]);
+test('six exercises at 3 × 5 @ 60 kg take at most 15 taps from Home, and assigning them at most 5 more', async ({
+  server,
+  openPhone,
+}) => {
+  const [coach, athlete] = await Promise.all([
+    server.signUp('Cora Lind', { role: 'coach' }),
+    server.signUp('Ida Berg'),
+  ]);
   await createTeam(coach, 'First team', [athlete]);
   const page = await openPhone(coach);
   let taps = 0;
@@ -53,7 +59,10 @@ test('six exercises at 3 × 5 @ 60 kg take at most 15 taps from Home, and assign
   expect(taps).toBeLessThanOrEqual(5);
 });
 
-test('case 1: the builder reads a weight key by key, and its draft outlives a restart with no server', async ({ server, openPhone }) => {
+test('case 1: the builder reads a weight key by key, and its draft outlives a restart with no server', async ({
+  server,
+  openPhone,
+}) => {
   const athlete = await server.signUp('Ida Berg');
   const page = await openPhone(athlete);
   await tab(page, 'Training').click();
@@ -87,7 +96,11 @@ test('case 1: the builder reads a weight key by key, and its draft outlives a re
 
 test('a workout is reordered and grown into a four-week block of two days', async ({ server, openPhone }) => {
   const coach = await server.signUp('Cora Lind', { role: 'coach' });
-  const items = [planItem(), planItem('plank', { sets: sets(3, { seconds: 30 }) }), planItem('pull-up', { sets: sets(3, 6) })];
+  const items = [
+    planItem(),
+    planItem('plank', { sets: sets(3, { seconds: 30 }) }),
+    planItem('pull-up', { sets: sets(3, 6) }),
+  ];
   const planId = await savePlan(coach, { items });
   const page = await openPhone(coach);
   await page.goto(`/plan-builder/${planId}`);
@@ -131,11 +144,16 @@ test('a workout is reordered and grown into a four-week block of two days', asyn
     { sets: sets(3, { reps: 6, repsMax: 8 }), superset: expect.any(String) },
     { exercise: { id: 'plank' }, superset: expect.any(String) },
   ];
-  await expect.poll(() => plansOf(server, coach)).toMatchObject([{ weeks: 4, lighterWeeks: [4], items: [...day, ...day] }]);
+  await expect
+    .poll(() => plansOf(server, coach))
+    .toMatchObject([{ weeks: 4, lighterWeeks: [4], items: [...day, ...day] }]);
   await expect(figure(page, 'Days a week', '2')).toBeVisible();
 });
 
-test('a starter takes an exercise made from the search text, follows its renaming, and is copied and archived', async ({ server, openPhone }) => {
+test('a starter takes an exercise made from the search text, follows its renaming, and is copied and archived', async ({
+  server,
+  openPhone,
+}) => {
   const page = await openPhone(await server.signUp('Ida Berg'));
   await tab(page, 'Training').click();
   await button(page, /Youth foundations/).click();

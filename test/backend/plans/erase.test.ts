@@ -8,7 +8,12 @@ test("erasing a user removes her plans and exercises, archived ones too, and nob
   const server = testServer();
   const [leaver, stayer] = await Promise.all([server.signUp('Ida'), server.signUp('Noor')]);
   for (const person of [leaver, stayer]) {
-    const record = { ...newExerciseDetails('Net drill'), id: newOwnedId(person.id), ownerId: person.id, archived: false };
+    const record = {
+      ...newExerciseDetails('Net drill'),
+      id: newOwnedId(person.id),
+      ownerId: person.id,
+      archived: false,
+    };
     await person.save({ collection: 'exercises', record });
     await savePlan(person, { archived: true });
   }

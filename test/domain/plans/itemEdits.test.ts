@@ -21,7 +21,8 @@ import {
 const rowsOf = (...ids: string[]) => withExercisesAdded([], ids.map(builtInWithCue));
 const threeLifts = () => rowsOf('back-squat', 'bench-press', 'barbell-row');
 const idAt = (items: ItemDraft[], index: number) => items[index]?.id ?? '';
-const setSets = (items: ItemDraft[], index: number, setCount: number) => withItemChanged(items, idAt(items, index), { setCount });
+const setSets = (items: ItemDraft[], index: number, setCount: number) =>
+  withItemChanged(items, idAt(items, index), { setCount });
 const join = (items: ItemDraft[], index: number) => toggleSuperset(items, idAt(items, index));
 const setCounts = (items: ItemDraft[]) => items.map(({ setCount }) => setCount);
 

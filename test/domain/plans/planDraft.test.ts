@@ -34,7 +34,10 @@ test('opening a plan, restarting and saving changes nothing', () => {
     lighterWeeks: [4],
     days: [planDay('day1', { plannedMin: 50 }), planDay('day2', { name: 'Upper', plannedRpe: 7 })],
     items: [
-      planItem('back-squat', { sets: [...sets(1, 10, kg(40)), ...sets(2, 5, percent(75))], weeklyStep: { unit: 'percent', amount: 2.5 } }),
+      planItem('back-squat', {
+        sets: [...sets(1, 10, kg(40)), ...sets(2, 5, percent(75))],
+        weeklyStep: { unit: 'percent', amount: 2.5 },
+      }),
       planItem('box-jump', { id: 'jump', superset: 'jump', sets: sets(4, { reps: 3, centimetres: 60 }, kg(5)) }),
       planItem('plank', { superset: 'jump', sets: sets(3, { seconds: 45 }, kg(10)), restSec: 0, cue: 'Breathe' }),
       planItem('pull-up', { dayId: 'day2', sets: sets(3, { reps: 6, repsMax: 8 }) }),
@@ -84,13 +87,21 @@ test('a missing name, an empty day and a day too long to log are each named', ()
   const long = draftOf({ items: Array.from({ length: 7 }, () => planItem('push-up', { sets: sets(29, 5) })) });
 
   expect(fromPlanDraft({ ...draft, name: ' ' }, nameDay)).toEqual({ reason: 'noName' });
-  expect(fromPlanDraft({ ...draft, days: [...draft.days, newDayDraft()] }, nameDay)).toMatchObject({ reason: 'emptyDay', name: 'Day 2' });
+  expect(fromPlanDraft({ ...draft, days: [...draft.days, newDayDraft()] }, nameDay)).toMatchObject({
+    reason: 'emptyDay',
+    name: 'Day 2',
+  });
   expect(fromPlanDraft(long, nameDay)).toMatchObject({ reason: 'tooManySets' });
 });
 
 test('a field that was switched off is neither saved nor checked', () => {
-  const ranged = withItems(draftOf(), () => ({ rows: [{ repsMax: NaN, weightMode: 'kg' }], amounts: ['reps', 'repsMax'] }));
-  expect(saved(withItems(ranged, (item) => withAmounts(item, ['reps']))).items[0]?.sets).toEqual(sets(3, {}, { kind: 'choice' }));
+  const ranged = withItems(draftOf(), () => ({
+    rows: [{ repsMax: NaN, weightMode: 'kg' }],
+    amounts: ['reps', 'repsMax'],
+  }));
+  expect(saved(withItems(ranged, (item) => withAmounts(item, ['reps']))).items[0]?.sets).toEqual(
+    sets(3, {}, { kind: 'choice' }),
+  );
 });
 
 test('per-set targets start as copies of the shared ones', () => {
@@ -103,7 +114,11 @@ test('one switch raises every weight by its own step, and the step follows a cha
   const items = [planItem(), planItem('goblet-squat'), planItem('push-up', { sets: sets(3, 10) })];
   const rising = withWeightsRising(draftOf({ weeks: 4, items }), true);
 
-  expect(saved(rising).items.map(({ weeklyStep }) => weeklyStep)).toEqual([{ unit: 'kg', amount: 2.5 }, { unit: 'kg', amount: 2 }, null]);
+  expect(saved(rising).items.map(({ weeklyStep }) => weeklyStep)).toEqual([
+    { unit: 'kg', amount: 2.5 },
+    { unit: 'kg', amount: 2 },
+    null,
+  ]);
   expect(saved(withItems(rising, (item) => withWeightMode(item, 'percent'))).items[0]).toMatchObject({
     sets: sets(3, 5, percent(70)),
     weeklyStep: { unit: 'percent', amount: 2.5 },

@@ -66,6 +66,7 @@ test('the preview joins weeks with the same targets', () => {
 test.each(STARTERS)('every workout of the %s starter is valid and takes at most 75 minutes', (starter) => {
   const plan = planContentSchema.parse(starterPlan(starter));
   for (const week of weekNumbers(plan.weeks)) {
-    for (const { id } of plan.days) expect(workoutSchema.parse(workoutFor(plan, id, week)).plannedMin).toBeLessThanOrEqual(75);
+    for (const { id } of plan.days)
+      expect(workoutSchema.parse(workoutFor(plan, id, week)).plannedMin).toBeLessThanOrEqual(75);
   }
 });

@@ -74,7 +74,11 @@ function amountSchema(name: AmountName, { reps, repsMax }: TargetRow, { amounts 
 
 /** The fields of one row, each with the rule that it must pass. */
 export function targetCells(draft: TargetsDraft, row: TargetRow): TargetCell[] {
-  const cells = draft.amounts.map((name): TargetCell => ({ name, value: row[name], schema: amountSchema(name, row, draft) }));
+  const cells = draft.amounts.map((name): TargetCell => ({
+    name,
+    value: row[name],
+    schema: amountSchema(name, row, draft),
+  }));
   if (!draft.perSet) cells.unshift({ name: 'setCount', value: draft.setCount, schema: setCountSchema });
   if (isMeasured(draft.exercise, 'weightKg') || row.weightMode !== 'bodyweight') {
     const schema = row.weightMode === 'percent' ? percentSchema : setValuesSchema.shape.weightKg;

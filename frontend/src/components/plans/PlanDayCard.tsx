@@ -79,7 +79,7 @@ export function PlanDayCard({ plan, day, week, initiallyOpen, start }: Props): R
               label={t('day.start')}
               spokenLabel={alone ? undefined : t('day.startNamed', { name: day.name })}
               busy={!start.ready}
-onPress={() => start.run(workout)}
+              onPress={() => start.run(workout)}
             />
           )}
         </Stack>

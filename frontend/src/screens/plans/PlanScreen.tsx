@@ -45,12 +45,13 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>): ReactNod
     >
       <RecordView query={query} skeleton={[72, 320]}>
         {(found) => (
-<>
+          <>
             {hasDraft && (
               <Notice tone="caution" text={t('drafts.changes')} action={{ label: t('drafts.resume'), onPress: edit }} />
             )}
-<PlanPreview plan={found} start={{ ready: start.ready, run: (workout) => start.plan(planId, workout) }} />
-<PlanAssignmentsSection planId={planId} /></>
+            <PlanPreview plan={found} start={{ ready: start.ready, run: (workout) => start.plan(planId, workout) }} />
+            <PlanAssignmentsSection planId={planId} />
+          </>
         )}
       </RecordView>
     </Screen>

@@ -35,9 +35,11 @@ export function DayItem({ store, dayId, itemId }: Props): ReactNode {
 
   // Screen readers and keyboards reorder from the menu instead.
   const handle = (
-    <Sortable.Handle><View testID="drag-handle" style={styles.handle}>
-      <Icon name="reorder-two" size={22} />
-    </View></Sortable.Handle>
+    <Sortable.Handle>
+      <View testID="drag-handle" style={styles.handle}>
+        <Icon name="reorder-two" size={22} />
+      </View>
+    </Sortable.Handle>
   );
   const menu = (
     <Menu

@@ -1,8 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
-import type { AnimatedRef } from 'react-native-reanimated';
-import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+import Sortable, { type SortableGridProps, type SortableGridRenderItem } from 'react-native-sortables';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { itemsOfDay, MAX_ITEMS_PER_WORKOUT } from '@fifthset/domain';
@@ -18,7 +16,7 @@ interface Props {
   store: BuilderStore;
   dayId: string;
   /** Scrolled when a row is dragged to its edge. */
-  scrollRef: AnimatedRef<ScrollView>;
+  scrollRef: SortableGridProps<string>['scrollableRef'];
 }
 
 export function DayItems({ store, dayId, scrollRef }: Props): ReactNode {
