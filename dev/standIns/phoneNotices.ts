@@ -11,6 +11,11 @@ Notifications.setNotificationHandler({
 });
 
 export async function askToShow(): Promise<boolean> {
+  // Android asks for permission only once the app has a channel.
+  await Notifications.setNotificationChannelAsync('default', {
+    name: 'Fifth Set',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 

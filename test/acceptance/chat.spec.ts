@@ -17,6 +17,20 @@ async function openChat(page: Page, title: string) {
   return page;
 }
 
+/** The text of each notification that the page shows from now on. */
+function watchNotices(page: Page) {
+  return page.evaluateHandle(() => {
+    const bodies: string[] = [];
+    window.Notification = new Proxy(Notification, {
+      construct(Original, [title, options]) {
+        bodies.push(options.body);
+        return new Original(title, options);
+      },
+    });
+    return bodies;
+  });
+}
+
 async function coachAndAthlete(server: LocalServer) {
   const [coach, athlete] = await Promise.all([
     server.signUp('Carla Ruiz', { role: 'coach' }),
@@ -37,7 +51,11 @@ test('check 10: a coach’s direct chat with a minor lists her guardian, who rec
     server.signUp('Gina Holt', { guardianFirst: true }),
   ]);
   await joinTeam(minor, await createTeam(coach, 'Harbour U16'), mother);
-  const [coachPhone, motherPhone] = await Promise.all([openPhone(coach), openPhone(mother)]);
+  const [coachPhone, motherPhone] = await Promise.all([
+    openPhone(coach),
+    openPhone(mother, { permissions: ['notifications'] }),
+  ]);
+  const notices = await watchNotices(motherPhone);
 
   await tab(coachPhone, 'Chats').click();
   await button(coachPhone, 'New chat').click();
@@ -48,6 +66,7 @@ test('check 10: a coach’s direct chat with a minor lists her guardian, who rec
   await send(coachPhone, 'Training starts at five');
 
   await expect.poll(() => pushesTo(mother)).toContainEqual({ title: 'Carla Ruiz', body: 'Training starts at five' });
+  await expect.poll(() => notices.jsonValue()).toContain('Training starts at five');
   await button(motherPhone, /Training starts at five.*1 unread message/).click();
   await expect(text(motherPhone, 'Training starts at five')).toBeVisible();
   await send(motherPhone, 'She will be there');

@@ -17,9 +17,9 @@ export function contactsOf(userId: string, members: readonly Membership[], links
     contacts.set(minorId, { id: minorId, name: minorName, role: 'ward', teamNames: [] });
     contacts.set(guardianId, { id: guardianId, name: guardianName, role: 'guardian', teamNames: [] });
   }
-  for (const { userId: id, userName: name, teamName, role } of members) {
+  for (const { userId: id, userName: name, teamName, parentTeamId, role } of members) {
     const contact = contacts.get(id) ?? { id, name, teamNames: [] };
-    contact.teamNames.push(teamName);
+    if (!parentTeamId) contact.teamNames.push(teamName);
     if (role !== 'athlete') contact.role ??= 'coach';
     contacts.set(id, contact);
   }

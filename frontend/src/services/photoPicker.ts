@@ -3,6 +3,7 @@ import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { MAX_PHOTO_BYTES, Refusal, type MediaFile } from '@fifthset/domain';
 
 const LAUNCHERS = { camera: launchCameraAsync, photos: launchImageLibraryAsync };
@@ -20,6 +21,8 @@ export async function pickPhoto(source: PhotoSource): Promise<MediaFile | null> 
 
   const { uri, width, fileSize = 0, mimeType = 'image/jpeg' } = assets[0];
   if (fileSize > MAX_PHOTO_BYTES) throw new Refusal('photoTooLarge');
-  if (width === 0 || mimeType === 'image/svg+xml' || !mimeType.startsWith('image/')) throw new Refusal('notAPhoto');
+  // A browser's chooser hands over any file, and gives no width to one that it can't draw.
+  const undrawable = Platform.OS === 'web' && width === 0;
+  if (undrawable || mimeType === 'image/svg+xml' || !mimeType.startsWith('image/')) throw new Refusal('notAPhoto');
   return { uri, mimeType };
 }

@@ -1,4 +1,5 @@
 import { createAudioPlayer } from 'expo-audio';
+import { setAudioMode } from './audioMode';
 
 export interface Playback {
   pause(): void;
@@ -34,6 +35,9 @@ export function playVoice(uri: string, { onProgress, onEnd }: PlaybackListener):
 
   const playback: Playback = { pause: () => player.pause(), resume: () => player.play(), stop: () => end(false) };
   current = playback;
-  player.play();
+  setAudioMode('playback').then(
+    () => current === playback && player.play(),
+    () => end(true),
+  );
   return playback;
 }

@@ -1,6 +1,7 @@
-import { RecordingPresets, setAudioModeAsync, type AudioRecorder, type RecordingOptions } from 'expo-audio';
+import { RecordingPresets, type AudioRecorder, type RecordingOptions } from 'expo-audio';
 import { Platform } from 'react-native';
 import { MAX_VOICE_SECONDS, SECOND_MS, type MediaFile } from '@fifthset/domain';
+import { setAudioMode } from './audioMode';
 
 /** The low preset would be enough for speech, but on Android it makes files that an iPhone can't play. */
 export const VOICE_QUALITY: RecordingOptions = {
@@ -15,9 +16,11 @@ export interface Recording {
   durationSec: number;
 }
 
-/** The mode is the whole app's, and iOS resets what a call leaves out. Timers' beeps must still mix with music. */
-function allowRecording(allowsRecording: boolean): Promise<void> {
-  return setAudioModeAsync({ allowsRecording, playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+function untilReleasedOrFull(released: Promise<unknown>): Promise<unknown> {
+  return new Promise((end) => {
+    const limit = setTimeout(end, MAX_VOICE_SECONDS * SECOND_MS);
+    void released.then(end).then(() => clearTimeout(limit));
+  });
 }
 
 /** Records until `released` or the time limit. Null for less than a second, which was a tap and not a message. */
@@ -26,8 +29,7 @@ export async function recordVoice(
   released: Promise<unknown>,
   onStart: (startedAt: number) => void,
 ): Promise<Recording | null> {
-  let limit: ReturnType<typeof setTimeout> | undefined;
-  await allowRecording(true);
+  await setAudioMode('recording');
   try {
     // Given options, iOS starts a new file instead of writing over one that may be waiting for a retry.
     await recorder.prepareToRecordAsync(VOICE_QUALITY);
@@ -35,14 +37,13 @@ export async function recordVoice(
     const startedAt = Date.now();
     onStart(startedAt);
 
-    await Promise.race([released, new Promise((end) => (limit = setTimeout(end, MAX_VOICE_SECONDS * SECOND_MS)))]);
+    await untilReleasedOrFull(released);
     const seconds = Math.min((Date.now() - startedAt) / SECOND_MS, MAX_VOICE_SECONDS);
     await recorder.stop();
 
     if (seconds < 1 || !recorder.uri) return null;
     return { file: { uri: recorder.uri, mimeType: MIME_TYPE }, durationSec: Math.round(seconds) };
   } finally {
-    clearTimeout(limit);
-    await allowRecording(false);
+    await setAudioMode('playback');
   }
 }

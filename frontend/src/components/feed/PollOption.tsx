@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PollResults } from '@fifthset/domain';
 import { colors, corners, sizes, spacing, tones } from '../../constants/theme';
-import { formatNumber, formatShare } from '../../utils/numbers';
-import { joinFacts } from '../../utils/text';
+import { formatShare } from '../../utils/numbers';
 import { Icon, Row, Text, Touchable } from '../ui';
 
 const MARKS = {
@@ -35,7 +34,7 @@ export function PollOption({ result: { label, votes, share }, multi, chosen, onP
         {onPress && <Icon name={MARKS[role][chosen ? 'on' : 'off']} ink={chosen ? 'brand' : 'secondary'} />}
         <Text grow>{label}</Text>
         {!onPress && chosen && <Icon name="checkmark" ink="brand" />}
-        <Text variant="smallStrong">{joinFacts(formatNumber(votes), formatShare(share))}</Text>
+        <Text variant="smallStrong">{t('poll.tally', { votes, share: formatShare(share) })}</Text>
       </Row>
     </>
   );

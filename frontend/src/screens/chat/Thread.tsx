@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { localDay, type Conversation } from '@fifthset/domain';
@@ -12,6 +12,9 @@ import { formatRelativeDay } from '../../utils/dates';
 import { ConnectionBanner } from './ConnectionBanner';
 import { MessageRow } from './MessageRow';
 
+/** Another's message scrolls into view only for someone who is already at the end. */
+const HOLD_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+
 interface Props {
   conversation: Conversation;
   onRetry: MessageSender['retry'];
@@ -24,6 +27,12 @@ export function Thread({ conversation, onRetry }: Props): ReactNode {
   const thread = useThread(conversation.id);
   const column = useContentStyle('xs');
   const messages = thread.data ?? [];
+
+  const list = useRef<FlatList<ThreadMessage>>(null);
+  const unsentId = messages[0]?.state ? messages[0].id : null;
+  useEffect(() => {
+    if (unsentId) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [unsentId]);
 
   function renderMessage({ item: message, index }: ListRenderItemInfo<ThreadMessage>): ReactElement {
     const { senderId, sentAt } = message;
@@ -53,6 +62,7 @@ export function Thread({ conversation, onRetry }: Props): ReactNode {
         </View>
       ) : (
         <FlatList
+          ref={list}
           inverted
           tabIndex={0}
           data={messages}
@@ -70,8 +80,5 @@ export function Thread({ conversation, onRetry }: Props): ReactNode {
     </>
   );
 }
-
-/** A new message scrolls into view only for someone who is already at the end. */
-const HOLD_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
 const styles = StyleSheet.create({ messages: { paddingTop: spacing.md } });

@@ -22,7 +22,9 @@ export function Byline({ record, author, onRemoved }: Props): ReactNode {
     <Row gap="md">
       <Avatar name={author} />
       <Stack gap="none" grow>
-        <Text variant="strong">{author}</Text>
+        <Text variant="strong" numberOfLines={2}>
+          {author}
+        </Text>
         <Text variant="small" ink="secondary">
           {formatMoment(record.createdAt, today)}
         </Text>
