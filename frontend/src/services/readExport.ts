@@ -55,7 +55,7 @@ async function readSets({ documents, athleteId, from, local }: Scope): Promise<E
 
 async function readLoad({ documents, athleteId, firstLoadOn, from, today, local }: Scope): Promise<ExportRow[]> {
   const stored = await documents.list('dailyLoad', { where: since(athleteId, addDays(from, -CHRONIC_DAYS)) });
-  const writes = local.map(({ id, record }) => ({ id, record: record as Session | null }));
+  const writes = local.map(({ id, updatedAt, record }) => ({ id, updatedAt, record: record as Session | null }));
   return loadRows(withSessions(stored, writes), firstLoadOn, from, today);
 }
 
