@@ -16,17 +16,18 @@ interface ChipProps {
   role: 'radio' | 'checkbox';
   label: string;
   chosen: boolean;
+  compact?: boolean;
   onPress: () => void;
 }
 
-function Chip({ role, label, chosen, onPress }: ChipProps): ReactNode {
+function Chip({ role, label, chosen, compact, onPress }: ChipProps): ReactNode {
   return (
     <Touchable
       role={role}
       aria-checked={chosen}
       haptic="selection"
       onPress={onPress}
-      style={[styles.chip, chosen && styles.chosen]}
+      style={[styles.chip, compact && styles.compact, chosen && styles.chosen]}
     >
       <Text variant="smallStrong" ink={chosen ? 'onFill' : 'main'}>
         {label}
@@ -76,8 +77,14 @@ export function Chips<Value>({
   );
 }
 
-/** Choose any number. */
-export function MultiChips<Value>({ options, value = [], onChange, ...labelled }: Props<Value, Value[]>): ReactNode {
+/** Choose any number. Seven `compact` ones fit on one line. */
+export function MultiChips<Value>({
+  options,
+  value = [],
+  onChange,
+  compact,
+  ...labelled
+}: Props<Value, Value[]> & { compact?: boolean }): ReactNode {
   return (
     <Labelled {...labelled}>
       <Row role="group" aria-label={labelled.label} wrap>
@@ -85,6 +92,7 @@ export function MultiChips<Value>({ options, value = [], onChange, ...labelled }
           <Chip
             key={String(option.value)}
             role="checkbox"
+            compact={compact}
             label={option.label}
             chosen={value.includes(option.value)}
             onPress={() => onChange(toggled(value, option.value))}
@@ -107,5 +115,6 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.raised,
   },
+  compact: { paddingHorizontal: spacing.xs },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accent },
 });
