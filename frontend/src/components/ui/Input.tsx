@@ -1,9 +1,11 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, sizes, spacing } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { inputStyles } from './inputStyles';
 import { Labelled, type LabelledProps } from './Labelled';
+
+const IN_BROWSER = Platform.OS === 'web';
 
 export interface InputProps extends LabelledProps, Omit<TextInputProps, 'onChange' | 'onChangeText'> {
   onChange: (text: string) => void;
@@ -32,7 +34,10 @@ export function Input(props: InputProps): ReactNode {
           keyboardAppearance="dark"
           {...input}
           onChangeText={onChange}
+          // On web the built-in selection comes a moment late, and would swallow a quick typist's first keys.
+          selectTextOnFocus={input.selectTextOnFocus && !IN_BROWSER}
           onFocus={(event) => {
+            if (input.selectTextOnFocus && IN_BROWSER) (event.target as unknown as HTMLInputElement).select();
             setFocused(true);
             input.onFocus?.(event);
           }}
