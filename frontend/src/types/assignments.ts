@@ -25,6 +25,6 @@ export type Lift = MaxChange['exercise'];
 export interface MaxEntry {
   athlete: Athlete;
   lift: Lift;
-  max: WorkingMax | undefined;
-  suggestion: SuggestedMax | null;
+  max?: WorkingMax;
+  suggestion?: SuggestedMax | null;
 }

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { assignments } from '@fifthset/backend/src/training/assignments';
 import { builtInExercise, type LoggedSet } from '@fifthset/domain';
+import { joinTeam } from '../../emulator/club';
 import { savePlan } from '../../emulator/plans';
 import { logSession } from '../../emulator/sessions';
 import { refusal, scene } from './scene';
@@ -71,6 +72,20 @@ test('case 10: a workout counts though its plan was deleted, or it was withdrawn
     { load: 280 },
     { load: 280 },
   ]);
+});
+
+test('a workout finished between leaving and rejoining comes back as done', async () => {
+  const { server, ida, team, planId, assign, nth } = await scene(1);
+  await assign();
+  const assignmentId = (await nth(ida, 0)).id;
+  await ida.call('leaveTeam', { teamId: team.id });
+  await server.settle();
+  await logSession(ida, { ...TRAINED, planId, assignmentId });
+  await server.settle();
+
+  await joinTeam(ida, team);
+  await server.settle();
+  expect(await nth(ida, 0)).toMatchObject({ id: assignmentId, status: 'done' });
 });
 
 test('a workout missed for two weeks lapses, and a move brings it back', async () => {

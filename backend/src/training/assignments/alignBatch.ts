@@ -12,6 +12,7 @@ import type { Context } from '../../server/area';
 import { inParallel } from '../../server/inParallel';
 import type { Reader } from '../../server/reader';
 import { candidateIds, readRecipients } from './recipients';
+import { restoreResults } from './status';
 
 interface Scope {
   batchId: string;
@@ -74,6 +75,7 @@ export async function alignBatch(scope: Scope, context: Context): Promise<void> 
     writer.delete('assignments', id);
     if (status === 'skipped') writer.delete('skips', id);
   });
+  if (scope.athleteId) await restoreResults(db, missing);
 
   if (!isDeepStrictEqual(await readSources(db, scope, held, now), sources)) await alignBatch(scope, context);
 }

@@ -1,4 +1,4 @@
-import { outcomeOf, unique } from '@fifthset/domain';
+import { outcomeOf, unique, type Assignment } from '@fifthset/domain';
 import type { Reaction } from '../../server/area';
 import type { Database } from '../../server/database';
 
@@ -18,6 +18,22 @@ export async function publishStatus(db: Database, assignmentId: string, athleteI
     readAt,
     fields: (current) => (current?.athleteId === athleteId ? outcomeOf(current, value.sessions, value.skip) : null),
   });
+}
+
+/** One who left and came back is given her assignments anew, and may have trained one of them in between. */
+export async function restoreResults(db: Database, created: readonly Assignment[]): Promise<void> {
+  const [first] = created;
+  if (!first) return;
+
+  const { athleteId, planId } = first;
+  const sessions = await db.pick('sessions', ['assignmentId'], {
+    where: [
+      ['athleteId', '==', athleteId],
+      ['planId', '==', planId],
+    ],
+  });
+  const trained = created.filter(({ id }) => sessions.some(({ assignmentId }) => assignmentId === id));
+  await Promise.all(trained.map(({ id }) => publishStatus(db, id, athleteId)));
 }
 
 export const followSession: Reaction<'sessions'> = async ({ before, after }, { db }) => {

@@ -16,10 +16,11 @@ interface Props {
   maxes: Record<string, number> | undefined;
   adjusted: boolean;
   onAdjust: (() => void) | undefined;
+  onSetMax: (() => void) | undefined;
 }
 
 /** One exercise of an assigned workout, with the athlete's own weights. */
-export function AssignedItem({ item, supersetLabel, maxes, adjusted, onAdjust }: Props): ReactNode {
+export function AssignedItem({ item, supersetLabel, maxes, adjusted, onAdjust, onSetMax }: Props): ReactNode {
   const { t } = useTranslation('assignments');
   const { exercise, restSec, cue } = item;
   const maxKg = maxes?.[exercise.id];
@@ -30,32 +31,46 @@ export function AssignedItem({ item, supersetLabel, maxes, adjusted, onAdjust }:
   );
 
   return (
-    <Row style={styles.item}>
-      <Stack gap="xxs" grow>
-        <Row wrap>
-          {!!supersetLabel && <Badge label={supersetLabel} tone="accent" />}
-          <Text variant="strong" style={styles.name}>
-            {exercise.name}
-          </Text>
-          {adjusted && <Badge label={t('adjust.badge')} tone="info" />}
-        </Row>
-        <Text ink="accent">{formatTargets(withOwnWeights(item, maxKg))}</Text>
-        {[facts, cue].filter(Boolean).map((line) => (
-          <Text key={line} variant="small" ink="secondary">
-            {line}
-          </Text>
-        ))}
-        {maxes && !maxKg && needsWorkingMax(item) && <Remark icon="barbell-outline" text={t('workout.noMax')} />}
-      </Stack>
-      {onAdjust && (
-        <IconButton
-          icon="create-outline"
-          ink="brand"
-          label={t('adjust.open', { name: exercise.name })}
-          onPress={onAdjust}
+    <Stack gap="sm" style={styles.item}>
+      <Row>
+        <Stack gap="xxs" grow>
+          <Row wrap>
+            {!!supersetLabel && <Badge label={supersetLabel} tone="accent" />}
+            <Text variant="strong" style={styles.name}>
+              {exercise.name}
+            </Text>
+            {adjusted && <Badge label={t('adjust.badge')} tone="info" />}
+          </Row>
+          <Text ink="accent">{formatTargets(withOwnWeights(item, maxKg))}</Text>
+          {[facts, cue].filter(Boolean).map((line) => (
+            <Text key={line} variant="small" ink="secondary">
+              {line}
+            </Text>
+          ))}
+        </Stack>
+        {onAdjust && (
+          <IconButton
+            icon="create-outline"
+            ink="brand"
+            label={t('adjust.open', { name: exercise.name })}
+            onPress={onAdjust}
+          />
+        )}
+      </Row>
+      {maxes && !maxKg && needsWorkingMax(item) && (
+        <Remark
+          icon="barbell-outline"
+          text={t('workout.noMax')}
+          action={
+            onSetMax && {
+              label: t('maxes.set'),
+              spokenLabel: t('maxes.setFor', { name: exercise.name }),
+              onPress: onSetMax,
+            }
+          }
         />
       )}
-    </Row>
+    </Stack>
   );
 }
 

@@ -17,6 +17,7 @@ export function AssignmentCard({ assignment, today, onPress }: Props): ReactNode
   const { t } = useTranslation('assignments');
   const { workout, shownOn } = assignment;
   const standing = standingOf(assignment, today);
+  const size = joinFacts(t('exercises', { count: workout.items.length }), formatMinutes(workout.plannedMin));
 
   return (
     <Card onPress={onPress}>
@@ -29,13 +30,11 @@ export function AssignmentCard({ assignment, today, onPress }: Props): ReactNode
             {standing !== 'upcoming' && <StandingBadge standing={standing} />}
           </Row>
           <Text variant="strong">{workout.name}</Text>
-          <Text variant="small" ink="secondary">
-            {joinFacts(
-              formatPlace(assignment),
-              t('exercises', { count: workout.items.length }),
-              formatMinutes(workout.plannedMin),
-            )}
-          </Text>
+          {[formatPlace(assignment), size].filter(Boolean).map((line) => (
+            <Text key={line} variant="small" ink="secondary">
+              {line}
+            </Text>
+          ))}
         </Stack>
         <Icon name="chevron-forward" size={18} />
       </Row>

@@ -4,13 +4,16 @@ import { colors, corners, sizes, spacing, tones, type Tone } from '../../constan
 import type { Loadable } from '../../types/loadable';
 import { EmptyState, QueryView, Stack, Touchable, useContentStyle, type EmptyStateProps } from '../ui';
 
-const NAME_WIDTH = 104;
+const NAME_WIDTH = 116;
+const NAME_SHARE = 0.2;
+const GUTTER_TAKEN = 13;
 
 /** How many cells of that width fit beside the names. */
 export function useColumnsThatFit(cellWidth: number): number {
   const { width, fontScale } = useWindowDimensions();
-  const room = (Math.min(width, sizes.wideColumn) - 2 * spacing.lg) / fontScale - NAME_WIDTH;
-  return Math.max(1, Math.floor(room / (cellWidth + spacing.xs)));
+  const row = Math.min(width, sizes.wideColumn) - 2 * spacing.lg;
+  const room = row - Math.max(NAME_WIDTH, row * NAME_SHARE);
+  return Math.max(1, Math.floor(room / (cellWidth * Math.max(1, fontScale) + spacing.xs)));
 }
 
 interface GridProps<T> {
@@ -57,10 +60,13 @@ interface RowProps {
 }
 
 export function GridRow({ name, cells, stacked }: RowProps): ReactNode {
+  // Seven thumb-sized cells fit the narrowest phones only by reaching into the gutters.
+  const tight = cells.length * (sizes.touch + spacing.xs) > useWindowDimensions().width - 2 * spacing.lg;
+
   return (
-    <View style={[styles.row, !stacked && styles.beside]}>
-      <View style={!stacked && styles.name}>{name}</View>
-      <View style={[styles.cells, stacked ? styles.fullWidth : { flex: cells.length * 2 }]}>
+    <View style={[styles.row, !stacked && styles.beside, tight && styles.intoGutters]}>
+      <View style={[!stacked && styles.name, tight && styles.withinGutters]}>{name}</View>
+      <View style={[styles.cells, !stacked && styles.besideName, tight && styles.tightCells]}>
         {cells.map((cell, column) => (
           <Stack key={column} gap="xs" grow>
             {cell}
@@ -95,9 +101,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.screen,
   },
   beside: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flexGrow: 1, flexBasis: NAME_WIDTH },
+  name: { width: `${NAME_SHARE * 100}%`, minWidth: NAME_WIDTH },
+  besideName: { flex: 1 },
   cells: { flexDirection: 'row', gap: spacing.xs },
-  // Seven thumb-sized cells fit the narrowest phone only by reaching into its gutters.
-  fullWidth: { gap: 1, marginHorizontal: -13, backgroundColor: colors.screen },
+  intoGutters: { marginHorizontal: -GUTTER_TAKEN },
+  withinGutters: { marginHorizontal: GUTTER_TAKEN },
+  tightCells: { gap: 1 },
   cell: { minHeight: sizes.control, alignItems: 'center', justifyContent: 'center', borderRadius: corners.control },
 });

@@ -1,17 +1,34 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { completionOf, type Day } from '@fifthset/domain';
+import { sizes, spacing } from '../../constants/theme';
 import type { AthleteWork } from '../../types/assignments';
 import { formatDay } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
 import { Icon, Stack, Text, Touchable } from '../ui';
-import { GridCell, GridRow } from './Grid';
+import { GridCell, GridRow, useColumnsThatFit } from './Grid';
 import { STANDING_LOOKS } from './standings';
+
+/** The least width of a cell that shows a mark, a word under it, and the workout's name too. */
+const CELL_WIDTHS = { mark: sizes.touch, word: 64, name: 104 };
 
 interface Columns {
   days: Day[];
   stacked: boolean;
+  withWords: boolean;
+  withNames: boolean;
+}
+
+/** The whole week where it fits. A phone shows only the days that have a workout. */
+export function useReviewColumns(week: Day[], athletes: readonly AthleteWork[]): Columns {
+  const marks = useColumnsThatFit(CELL_WIDTHS.mark);
+  const words = useColumnsThatFit(CELL_WIDTHS.word);
+  const names = useColumnsThatFit(CELL_WIDTHS.name);
+
+  const used = new Set(athletes.flatMap(({ work }) => work.map(({ assignment }) => assignment.shownOn)));
+  const days = week.filter((day) => words >= week.length || used.has(day));
+  return { days, stacked: days.length > marks, withWords: days.length <= words, withNames: days.length <= names };
 }
 
 export function ReviewHeadings({ days, stacked, today }: Columns & { today: Day }): ReactNode {
@@ -34,7 +51,7 @@ interface Props extends Columns {
   onOpen: (assignmentId: string) => void;
 }
 
-export function ReviewRow({ athlete, days, stacked, onOpenAthlete, onOpen }: Props): ReactNode {
+export function ReviewRow({ athlete, days, stacked, withWords, withNames, onOpenAthlete, onOpen }: Props): ReactNode {
   const { t } = useTranslation('assignments');
   const { trained, total } = completionOf(athlete.work.map(({ standing }) => standing));
   const facts = joinFacts(
@@ -65,10 +82,17 @@ export function ReviewRow({ athlete, days, stacked, onOpenAthlete, onOpen }: Pro
         });
         return (
           <GridCell key={assignment.id} label={label} tone={tone} onPress={() => onOpen(assignment.id)}>
-            <Icon name={icon} ink={tone} size={18} />
-            {!stacked && (
-              <Text variant="caption" ink={tone} numberOfLines={1}>
-                {word}
+            <View style={[styles.mark, withNames && styles.onOneLine]}>
+              <Icon name={icon} ink={tone} size={18} />
+              {withWords && (
+                <Text variant="caption" ink={tone} numberOfLines={1}>
+                  {word}
+                </Text>
+              )}
+            </View>
+            {withNames && (
+              <Text variant="caption" numberOfLines={1} style={styles.workout}>
+                {assignment.workout.name}
               </Text>
             )}
           </GridCell>
@@ -79,4 +103,9 @@ export function ReviewRow({ athlete, days, stacked, onOpenAthlete, onOpen }: Pro
   return <GridRow name={name} cells={cells} stacked={stacked} />;
 }
 
-const styles = StyleSheet.create({ name: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  name: { justifyContent: 'center' },
+  mark: { alignItems: 'center' },
+  onOneLine: { flexDirection: 'row', gap: spacing.xs },
+  workout: { paddingHorizontal: spacing.xs },
+});

@@ -23,6 +23,7 @@ export function WeekdayChips({ plan, schedule, today, onChange }: Props): ReactN
   const tooFew = scheduleProblem(plan, schedule, today) === 'tooFewWeekdays';
   return (
     <MultiChips
+      compact
       label={t('when.weekdays')}
       error={tooFew ? t('when.weekdaysNeeded', { count: plan.days.length }) : undefined}
       options={WEEKDAYS.map((value) => ({ value, label: formatWeekday(value) }))}

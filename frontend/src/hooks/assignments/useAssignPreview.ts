@@ -40,7 +40,7 @@ export function useAssignPreview({ plan, slots, targeted }: AssignDraft): Loadab
         id: athlete.id,
         forecast,
         clashes: days.filter((day) => busyDays[athlete.id]?.includes(day)),
-        missingMaxes: missing.map((lift) => ({ athlete, lift, max: undefined, suggestion: null })),
+        missingMaxes: missing.map((lift) => ({ athlete, lift })),
       };
     });
   });

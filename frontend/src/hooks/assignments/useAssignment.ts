@@ -4,8 +4,9 @@ import { useFeedback } from '../../context/feedback';
 import { useServices } from '../../context/services';
 import { useAccess } from '../../context/user';
 import type { Loadable } from '../../types/loadable';
-import { useAction, type Action } from '../useAction';
+import type { Action } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { useDocument } from '../useDocuments';
 import { useLatestSessions } from './useLatestSessions';
 import { useKeptAssignments } from './useOpenAssignments';
@@ -31,21 +32,16 @@ export function useCanChangeForEveryone({ batchId }: Assignment): boolean {
 
 export function useWithdrawAssignment({ id }: Assignment): Action<[{ title: string; everyone: boolean }]> {
   const { t } = useTranslation('assignments');
-  const { confirm, toast } = useFeedback();
+  const { toast } = useFeedback();
   const { call } = useServices();
   const navigation = useAppNavigation();
 
-  return useAction(async ({ title, everyone }) => {
-    const question = {
-      title,
-      message: t('withdraw.workoutMessage'),
-      confirm: t('withdraw.confirm'),
-      destructive: true,
-    };
-    if (!(await confirm(question))) return;
-
-    await call('withdrawAssignment', { assignmentId: id, everyone });
-    toast(t('withdraw.done'));
-    if (navigation.isFocused()) navigation.goBack();
-  });
+  return useConfirmedAction(
+    ({ title }) => ({ title, message: t('withdraw.workoutMessage'), confirm: t('withdraw.confirm') }),
+    async ({ everyone }) => {
+      await call('withdrawAssignment', { assignmentId: id, everyone });
+      toast(t('withdraw.done'));
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  );
 }

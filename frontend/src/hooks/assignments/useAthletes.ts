@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
-import { athleteToday, compareNames, MINUTE_MS, Refusal } from '@fifthset/domain';
+import { compareNames, Refusal } from '@fifthset/domain';
 import { useSignedInUser } from '../../context/user';
 import type { Athlete, ViewedAthlete } from '../../types/assignments';
 import type { Loadable } from '../../types/loadable';
+import { useWards } from '../guardians/useGuardianLinks';
+import { useCoachBoard } from '../load/useCoachBoard';
 import { allLoaded, mapLoadable } from '../loadables';
-import { useDocuments } from '../useDocuments';
-import { useNow, useToday } from '../useNow';
+import { useToday } from '../useNow';
 
 const NOT_ALLOWED = new Refusal('notAllowed');
 
@@ -18,18 +19,17 @@ export function useSelfAsAthlete(): Athlete {
 
 /** The athletes whom the user coaches, in one team or in all, by name. */
 export function useCoachedAthletes(teamId?: string): Loadable<Athlete[]> {
-  const now = useNow(MINUTE_MS);
-  const summaries = useDocuments('loadSummaries', { where: [['coachIds', 'array-contains', useSignedInUser().id]] });
+  const board = useCoachBoard();
 
   return useMemo(
     () =>
-      mapLoadable(summaries, (found) =>
-        found
+      mapLoadable(board, (rows) =>
+        rows
+          .map(({ summary: { id, name, teamIds }, today }) => ({ id, name, teamIds, today }))
           .filter(({ teamIds }) => !teamId || teamIds.includes(teamId))
-          .map((one) => ({ id: one.id, name: one.name, teamIds: one.teamIds, today: athleteToday(one, now) }))
           .sort((a, b) => compareNames(a.name, b.name)),
       ),
-    [summaries, teamId, now],
+    [board, teamId],
   );
 }
 
@@ -39,13 +39,13 @@ export function useViewedAthlete(athleteId: string): Loadable<ViewedAthlete> {
   const isSelf = athleteId === self.id;
   const { data, error, retry } = allLoaded({
     coached: useCoachedAthletes(),
-    links: useDocuments('guardianLinks', isSelf ? null : { where: [['guardianId', '==', self.id]] }),
+    links: useWards(),
   });
 
   function find(): ViewedAthlete | undefined {
     if (isSelf) return { ...self, viewer: 'self', seesHealth: true };
     const coached = data?.coached.find(({ id }) => id === athleteId);
-    const link = data?.links.find(({ minorId, status }) => minorId === athleteId && status === 'active');
+    const link = data?.links.find(({ minorId }) => minorId === athleteId);
     if (!link) return coached && { ...coached, viewer: 'coach', seesHealth: true };
 
     const minor = coached ?? { ...self, id: athleteId, name: link.minorName };

@@ -18,6 +18,7 @@ import type { Loadable } from '../../types/loadable';
 import { allLoaded, mapLoadable } from '../loadables';
 import { useTeams } from '../teams/useTeams';
 import { useAction, type Action } from '../useAction';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { useDocuments, useDocumentUnion } from '../useDocuments';
 import { useToday } from '../useNow';
 import { workByAthlete } from './athleteWork';
@@ -105,7 +106,7 @@ export function useBatchActions({ id: batchId, plan }: AssignmentBatch): {
   withdraw: Action<[Athlete?]>;
 } {
   const { t } = useTranslation('assignments');
-  const { confirm, toast } = useFeedback();
+  const { toast } = useFeedback();
   const { call } = useServices();
   const { sync } = useWorkspace();
 
@@ -115,19 +116,17 @@ export function useBatchActions({ id: batchId, plan }: AssignmentBatch): {
     toast(t('update.done'));
   });
 
-  const withdraw = useAction(async (athlete?: Athlete) => {
-    const question = {
-      title: athlete
-        ? t('withdraw.fromTitle', { name: plan.name, athlete: athlete.name })
-        : t('withdraw.title', { name: plan.name }),
+  const withdraw = useConfirmedAction(
+    (athlete?: Athlete) => ({
+      title: t(athlete ? 'withdraw.fromTitle' : 'withdraw.title', { name: plan.name, athlete: athlete?.name }),
       message: t('withdraw.planMessage'),
       confirm: t('withdraw.confirm'),
-      destructive: true,
-    };
-    if (!(await confirm(question))) return;
-    await call('withdrawPlan', { batchId, athleteId: athlete?.id });
-    toast(t('withdraw.done'));
-  });
+    }),
+    async (athlete?: Athlete) => {
+      await call('withdrawPlan', { batchId, athleteId: athlete?.id });
+      toast(t('withdraw.done'));
+    },
+  );
 
   return { update, withdraw };
 }

@@ -6,7 +6,7 @@ import { DatesCard } from '../../components/assignments/DatesCard';
 import { Remark } from '../../components/assignments/Remark';
 import { WeekdayChips } from '../../components/assignments/ScheduleFields';
 import { ForecastLine } from '../../components/load/ForecastLine';
-import { Avatar, Button, Card, CheckRow, Figures, ListRow, QueryList, Row, Stack } from '../../components/ui';
+import { Avatar, Card, CheckRow, Figures, ListRow, QueryList } from '../../components/ui';
 import { WellnessBrief } from '../../components/wellness/WellnessBrief';
 import { spacing } from '../../constants/theme';
 import type { AssignDraft } from '../../hooks/assignments/useAssignDraft';
@@ -35,21 +35,15 @@ function Findings({ preview, onSetMax }: { preview: AthletePreview; onSetMax: (e
         />
       )}
       {firstMissing && (
-        <Row>
-          <Stack grow>
-            <Remark
-              icon="barbell-outline"
-              text={t('preview.noMax', { lifts: missingMaxes.map(({ lift }) => lift.name).join(', ') })}
-            />
-          </Stack>
-          <Button
-            variant="secondary"
-            size="small"
-            label={t('preview.setMax')}
-            spokenLabel={t('preview.setMaxFor', { name: firstMissing.athlete.name })}
-            onPress={() => onSetMax(firstMissing)}
-          />
-        </Row>
+        <Remark
+          icon="barbell-outline"
+          text={t('preview.noMax', { lifts: missingMaxes.map(({ lift }) => lift.name).join(', ') })}
+          action={{
+            label: t('maxes.set'),
+            spokenLabel: t('maxes.setFor', { name: firstMissing.athlete.name }),
+            onPress: () => onSetMax(firstMissing),
+          }}
+        />
       )}
     </>
   );
@@ -91,7 +85,10 @@ export function AssignPreview({ draft }: { draft: AssignDraft }): ReactNode {
       <Figures
         figures={[
           { value: formatNumber(recipients.length), caption: t('preview.athletes', { count: recipients.length }) },
-          { value: formatNumber(slots.length), caption: t('preview.workouts', { count: slots.length }) },
+          {
+            value: formatNumber(slots.length),
+            caption: t(recipients.length > 1 ? 'preview.workoutsEach' : 'preview.workouts', { count: slots.length }),
+          },
           {
             value: pushedUp === undefined ? t('unknown') : formatNumber(pushedUp),
             caption: t('preview.pushedUp', { count: pushedUp ?? 0 }),

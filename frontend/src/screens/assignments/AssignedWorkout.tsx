@@ -7,10 +7,11 @@ import { useFeedback } from '../../context/feedback';
 import { useServices } from '../../context/services';
 import { useWorkingMaxes } from '../../hooks/assignments/useWorkingMaxes';
 import { useAction } from '../../hooks/useAction';
-import type { AssignmentView } from '../../types/assignments';
+import type { AssignmentView, Lift } from '../../types/assignments';
 import { formatNumber } from '../../utils/numbers';
 import { firstName } from '../../utils/text';
 import { AdjustSheet } from './AdjustSheet';
+import { MaxSheet } from './MaxSheet';
 
 type Props = AssignmentView & { changeable: boolean };
 
@@ -62,6 +63,7 @@ export function AssignedWorkout(props: Props): ReactNode {
   const { items, plannedMin, plannedRpe } = assignment.workout;
   const maxes = useWorkingMaxes(athlete.id);
   const [adjusting, setAdjusting] = useState<WorkoutItem | null>(null);
+  const [lift, setLift] = useState<Lift | null>(null);
   const labels = supersetLabels(items);
 
   return (
@@ -83,9 +85,11 @@ export function AssignedWorkout(props: Props): ReactNode {
             maxes={maxes.data}
             adjusted={assignment.adjustments.some(({ itemId }) => itemId === item.id)}
             onAdjust={changeable ? () => setAdjusting(item) : undefined}
+            onSetMax={athlete.viewer === 'guardian' ? undefined : () => setLift(item.exercise)}
           />
         ))}
       </RowGroup>
+      {lift && <MaxSheet entry={{ athlete, lift }} onClose={() => setLift(null)} />}
       {adjusting && (
         <AdjustSheet assignment={assignment} athlete={athlete} item={adjusting} onClose={() => setAdjusting(null)} />
       )}

@@ -6,12 +6,12 @@ import { Button, Row, Screen, Stack, Text } from '../../components/ui';
 import { useAccess } from '../../context/user';
 import { useAssignment } from '../../hooks/assignments/useAssignment';
 import { useViewedAthlete } from '../../hooks/assignments/useAthletes';
+import { useOpenWorkout } from '../../hooks/workouts/useOpenWorkout';
 import { useStartWorkout } from '../../hooks/workouts/useStartWorkout';
 import type { AssignmentView } from '../../types/assignments';
 import type { ScreenProps } from '../../types/routes';
 import { formatDue, formatPlace } from '../../utils/assignments';
 import { formatDay } from '../../utils/dates';
-import { joinFacts } from '../../utils/text';
 import { AssignedWorkout } from './AssignedWorkout';
 import { AssignmentMenu } from './AssignmentMenu';
 import { AssignmentResult } from './AssignmentResult';
@@ -22,18 +22,19 @@ import { WhenLoaded } from './WhenLoaded';
 function AthleteActions({ assignment }: { assignment: Assignment }): ReactNode {
   const { t } = useTranslation('assignments');
   const start = useStartWorkout();
+  const underWay = useOpenWorkout()?.assignmentId === assignment.id;
   const [skipping, setSkipping] = useState(false);
 
   return (
     <Row>
-      {assignment.status === 'open' && (
+      {assignment.status === 'open' && !underWay && (
         <Button variant="secondary" size="large" flex={1} label={t('skip.open')} onPress={() => setSkipping(true)} />
       )}
       <Button
         size="large"
         flex={3}
         icon="play"
-        label={t('workout.start')}
+        label={t(underWay ? 'workout.resume' : 'workout.start')}
         busy={!start.ready}
         onPress={() => start.assignment(assignment)}
       />
@@ -45,13 +46,10 @@ function AthleteActions({ assignment }: { assignment: Assignment }): ReactNode {
 function AssignmentDetail(view: AssignmentView): ReactNode {
   const { t } = useTranslation('assignments');
   const { assignment, athlete } = view;
-  const { result, dueDate, shownOn, status } = assignment;
+  const { result, shownOn, status } = assignment;
   const isOwn = athlete.viewer === 'self';
   const changeable = managesAssignment(useAccess(), assignment) && !result;
-  const place = joinFacts(
-    formatPlace(assignment),
-    result && dueDate && result.date !== dueDate && t('workout.trainedOn', { day: formatDay(result.date) }),
-  );
+  const place = formatPlace(assignment);
 
   return (
     <Screen
@@ -60,13 +58,18 @@ function AssignmentDetail(view: AssignmentView): ReactNode {
       actions={changeable && <AssignmentMenu {...view} />}
       footer={isOwn && !result && <AthleteActions assignment={assignment} />}
     >
-      <Row top>
-        <Stack gap="none" grow>
-          <Text variant="heading">{formatDue(shownOn, athlete.today)}</Text>
-          {!!place && <Text ink="secondary">{place}</Text>}
-        </Stack>
-        <StandingBadge standing={standingOf(assignment, athlete.today)} />
-      </Row>
+      <Stack gap="none">
+        <Row>
+          <Text variant="heading" grow>
+            {formatDue(shownOn, athlete.today)}
+          </Text>
+          <StandingBadge standing={standingOf(assignment, athlete.today)} />
+        </Row>
+        {!!place && <Text ink="secondary">{place}</Text>}
+        {result && result.date !== shownOn && (
+          <Text ink="secondary">{t('workout.trainedOn', { day: formatDay(result.date) })}</Text>
+        )}
+      </Stack>
       {status === 'skipped' && athlete.seesHealth && <SkipNotice {...view} />}
       {result && athlete.seesHealth ? (
         <AssignmentResult sessionId={result.sessionId} />

@@ -98,13 +98,14 @@ export function BatchCard({ batch, plan, startsOpen = false }: Props): ReactNode
   const { update } = useBatchActions(batch);
   const running = isBatchRunning(batch, useToday());
   const [open, setOpen] = useState(startsOpen);
+  const dates = joinFacts(formatBatchDates(batch), !running && t('batch.ended'));
 
   return (
     <Card style={styles.card}>
       <ListRow
         icon={plan ? 'people' : 'barbell'}
         title={plan ? audience : batch.plan.name}
-        detail={joinFacts(!plan && audience, formatBatchDates(batch), !running && t('batch.ended'))}
+        detail={plan ? dates : `${audience}\n${dates}`}
         trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} />}
         chevron={false}
         onPress={() => setOpen(!open)}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '@fifthset/domain';
 import { InPages } from '../../components/assignments/InPages';
 import { QueryView, Section } from '../../components/ui';
 import { usePlanBatches } from '../../hooks/assignments/useBatches';
@@ -13,7 +14,8 @@ export function PlanAssignmentsSection({ planId }: { planId: string }): ReactNod
   const { t } = useTranslation('assignments');
   const { data: plan } = usePlan(planId);
   const batches = usePlanBatches(planId);
-  if (!plan || !(batches.data?.length || batches.error)) return null;
+  const failed = !!batches.error && !isRefusal(batches.error, 'noConnection');
+  if (!plan || !(batches.data?.length || failed)) return null;
 
   return (
     <Section title={t('batch.assignedTo')}>

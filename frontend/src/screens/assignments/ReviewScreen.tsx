@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays, dayRange, daysBetween, mondayOf, type Team } from '@fifthset/domain';
 import { CompletionCard } from '../../components/assignments/CompletionCard';
-import { Grid, useColumnsThatFit } from '../../components/assignments/Grid';
+import { Grid } from '../../components/assignments/Grid';
 import { Pager } from '../../components/assignments/Pager';
-import { ReviewHeadings, ReviewRow } from '../../components/assignments/ReviewRows';
+import { ReviewHeadings, ReviewRow, useReviewColumns } from '../../components/assignments/ReviewRows';
 import { Chips, EmptyState, IconButton, QueryView, Screen } from '../../components/ui';
 import { useAccess } from '../../context/user';
 import { completionAcross } from '../../hooks/assignments/athleteWork';
@@ -17,9 +17,6 @@ import type { ScreenProps } from '../../types/routes';
 import { formatDaySpan } from '../../utils/assignments';
 import { TeamBatches } from './TeamBatches';
 
-/** Wide enough for the word under a mark. */
-const CELL_WIDTH = 64;
-
 function TeamWeek({ team, teamChips }: { team: Team; teamChips: ReactNode }): ReactNode {
   const { t } = useTranslation('assignments');
   const navigation = useAppNavigation();
@@ -28,13 +25,7 @@ function TeamWeek({ team, teamChips }: { team: Team; teamChips: ReactNode }): Re
   const review = useReview(team, monday);
   const rows = review.data ?? [];
   const completion = completionAcross(rows);
-
-  // A phone shows only the days that have a workout.
-  const room = useColumnsThatFit(CELL_WIDTH);
-  const week = dayRange(monday, addDays(monday, 6));
-  const used = new Set(rows.flatMap(({ work }) => work.map(({ assignment }) => assignment.shownOn)));
-  const days = week.filter((day) => room >= week.length || used.has(day));
-  const columns = { days, stacked: days.length > room };
+  const columns = useReviewColumns(dayRange(monday, addDays(monday, 6)), rows);
   const weeksAhead = daysBetween(mondayOf(today), monday) / 7;
 
   const header = (
