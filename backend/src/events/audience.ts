@@ -1,7 +1,20 @@
-import { isCoachOf, Refusal, unique, type Access, type EventDetails, type TeamEvent } from '@fifthset/domain';
+import {
+  isCoachOf,
+  Refusal,
+  unique,
+  type Access,
+  type EventDetails,
+  type Membership,
+  type TeamEvent,
+} from '@fifthset/domain';
 import type { Reader } from '../server/reader';
+import { activeMembers } from '../teams/members';
 
 type Audience = Pick<TeamEvent, 'creatorId' | 'teamIds' | 'inviteeIds' | 'hostTeamIds'>;
+
+export async function hostMembers(reader: Reader, { hostTeamIds }: Audience): Promise<Membership[]> {
+  return (await Promise.all(hostTeamIds.map((teamId) => activeMembers(reader, teamId)))).flat();
+}
 
 /** Who an event is for. A coach invites her own teams and athletes, and may keep those that a colleague invited. */
 export async function audienceOf(

@@ -13,6 +13,7 @@ import type { CallContext } from '../server/area';
 import type { Transaction } from '../server/database';
 import type { Reader } from '../server/reader';
 import { dayInZone } from '../server/zones';
+import { hostMembers } from './audience';
 
 export async function eventRunBy(reader: Reader, coach: Access, eventId: string): Promise<TeamEvent> {
   const event = await reader.require('events', eventId);
@@ -21,7 +22,12 @@ export async function eventRunBy(reader: Reader, coach: Access, eventId: string)
 }
 
 /** Reads what hangs on an event, and returns the writes that bring it all in line with `after`. */
-async function prepare(tx: Transaction, before: TeamEvent, after: TeamEvent, now: number): Promise<() => void> {
+async function prepare(
+  tx: Transaction,
+  before: TeamEvent,
+  after: TeamEvent,
+  { db, now }: CallContext,
+): Promise<() => void> {
   const stored = await tx.list('participations', { parentId: before.id });
   const athleteIds = stored.map(({ userId }) => userId);
   const athletes = await tx.getAll('access', athleteIds);
@@ -38,27 +44,32 @@ async function prepare(tx: Transaction, before: TeamEvent, after: TeamEvent, now
   );
   if (upcoming && participations.some(({ attendance }) => attended(attendance))) throw new Refusal('attendanceTaken');
 
+  // Outside the transaction, so that nobody's joining waits for it.
+  const members = stored.length > 0 ? await hostMembers(db, after) : [];
+
   return () => {
     tx.set('events', after.id, after);
     for (const one of participations) tx.set('participations', [after.id, one.id], one);
     if (stored.length > 0)
-      tx.set('attendanceSheets', after.id, attendanceSheetOf(after, withMarks(null, participations)));
+      tx.set('attendanceSheets', after.id, attendanceSheetOf(after, withMarks(null, participations), members));
   };
 }
 
 /** Changes an event, and with `following` the later ones of its repeat, in one commit with their participations. */
 export function changeEvents(
-  { access, db, now }: CallContext,
+  context: CallContext,
   { eventId, following }: { eventId: string; following: boolean },
   change: (event: TeamEvent, first: TeamEvent) => TeamEvent,
 ): Promise<void> {
+  const { access, db } = context;
+
   return db.transaction(async (tx) => {
     const first = await eventRunBy(tx, access, eventId);
     const series =
       following && first.seriesId ? await tx.list('events', { where: [['seriesId', '==', first.seriesId]] }) : [];
     const events = [first, ...series.filter((event) => event.start > first.start && runsEvent(event, access))];
 
-    const writes = await Promise.all(events.map((event) => prepare(tx, event, change(event, first), now)));
+    const writes = await Promise.all(events.map((event) => prepare(tx, event, change(event, first), context)));
     for (const write of writes) write();
   });
 }

@@ -9,6 +9,7 @@ import {
 } from '@fifthset/domain';
 import type { Handler } from '../server/area';
 import { dayInZone } from '../server/zones';
+import { hostMembers } from './audience';
 import { eventRunBy } from './changeEvents';
 
 /** Changes only the athletes named, so the coaches of a joint event can each mark their own. */
@@ -16,6 +17,7 @@ export const markAttendance: Handler<'markAttendance'> = async ({ eventId, marks
   const athleteIds = marks.map(({ userId }) => userId);
   const keys = athleteIds.map((userId) => [eventId, userId] as const);
   const athletes = await db.getAll('access', athleteIds);
+  const members = await hostMembers(db, await eventRunBy(db, access, eventId));
 
   await db.transaction(async (tx) => {
     const event = await eventRunBy(tx, access, eventId);
@@ -34,6 +36,6 @@ export const markAttendance: Handler<'markAttendance'> = async ({ eventId, marks
     );
 
     for (const one of participations) tx.set('participations', [eventId, one.id], one);
-    tx.set('attendanceSheets', eventId, attendanceSheetOf(event, withMarks(sheet, participations)));
+    tx.set('attendanceSheets', eventId, attendanceSheetOf(event, withMarks(sheet, participations), members));
   });
 };

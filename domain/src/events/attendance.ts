@@ -1,6 +1,8 @@
+import type { Membership } from '../teams/records';
 import type { AttendanceMark } from './calls';
 import { attended } from './participation';
 import type { Attendance, AttendanceSheet, TeamEvent } from './records';
+import { invitedAmong } from './roles';
 
 type Entries = Pick<AttendanceSheet, 'marks' | 'minutes'>;
 
@@ -18,8 +20,17 @@ export function withMarks(sheet: Entries | null, changes: readonly AttendanceMar
   return entries;
 }
 
-export function attendanceSheetOf({ id, hostTeamIds, date, cancelled }: TeamEvent, entries: Entries): AttendanceSheet {
-  return { id, teamIds: hostTeamIds, date, cancelled, ...entries };
+/** `members` are the active ones of the event's host teams. */
+export function attendanceSheetOf(event: TeamEvent, entries: Entries, members: readonly Membership[]): AttendanceSheet {
+  const { id, hostTeamIds: teamIds, date, cancelled } = event;
+  const unmarked = invitedAmong(event, members).filter(({ userId }) => !entries.marks[userId]);
+  const completeTeamIds = teamIds.filter((teamId) => unmarked.every((member) => member.teamId !== teamId));
+  return { id, teamIds, date, cancelled, ...entries, completeTeamIds };
+}
+
+/** Whether an athlete of one of these teams still lacks a mark. */
+export function lacksMarks(event: TeamEvent, sheet: AttendanceSheet | undefined, teamIds: readonly string[]): boolean {
+  return event.hostTeamIds.some((teamId) => teamIds.includes(teamId) && !sheet?.completeTeamIds.includes(teamId));
 }
 
 export interface AttendanceTally extends Record<Exclude<Attendance, 'unset'>, number> {

@@ -17,6 +17,11 @@ const MAX_INVITEES = 100;
 const MAX_WEEKS = 52;
 const MAX_MARKS = 400;
 
+const invitationsSchema = z.object({
+  teamIds: z.array(field.id).max(MAX_TEAMS),
+  inviteeIds: z.array(field.id).max(MAX_INVITEES),
+});
+
 export const eventDetailsSchema = eventSchema
   .pick({
     type: true,
@@ -30,12 +35,13 @@ export const eventDetailsSchema = eventSchema
   .extend({
     // A browser's date field turns a year typed as 27 into 0027.
     date: field.day.refine((day) => day.startsWith('20'), { params: { refusal: 'eventDateNotValid' } }),
-    teamIds: z.array(field.id).max(MAX_TEAMS),
-    inviteeIds: z.array(field.id).max(MAX_INVITEES),
+    ...invitationsSchema.shape,
   })
   .refine(({ teamIds, inviteeIds }) => teamIds.length + inviteeIds.length > 0, {
     path: ['teamIds'],
     params: { refusal: 'nobodyInvited' },
+    // A form shows this beside its other errors, and not only once those are mended.
+    when: ({ value }) => invitationsSchema.safeParse(value).success,
   });
 export type EventDetails = z.infer<typeof eventDetailsSchema>;
 

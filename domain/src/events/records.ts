@@ -64,5 +64,7 @@ export const attendanceSheetSchema = z.object({
   cancelled: z.boolean(),
   marks: z.record(field.id, attendanceSchema),
   minutes: z.record(field.id, field.minutes),
+  /** The teams in which every invited athlete had a mark when it was last saved. */
+  completeTeamIds: z.array(field.id),
 });
 export type AttendanceSheet = z.infer<typeof attendanceSheetSchema>;

@@ -1,5 +1,6 @@
 import { isCoachOf, isMemberOf } from '../account/permissions';
 import type { Access } from '../account/records';
+import type { Membership } from '../teams/records';
 import type { TeamEvent } from './records';
 
 /** The athletes invited one by one. */
@@ -12,6 +13,14 @@ export function takesPartIn(event: TeamEvent, access: Access): boolean {
   return (
     singleInvitees(event).includes(access.id) ||
     event.teamIds.some((teamId) => isMemberOf(access, teamId) && !isCoachOf(access, teamId))
+  );
+}
+
+/** Those of the memberships through which an athlete is invited. */
+export function invitedAmong(event: TeamEvent, members: readonly Membership[]): Membership[] {
+  const guestIds = singleInvitees(event);
+  return members.filter(
+    ({ role, teamId, userId }) => role === 'athlete' && (event.teamIds.includes(teamId) || guestIds.includes(userId)),
   );
 }
 

@@ -4,10 +4,11 @@ import { formatOneDecimal } from './numbers';
 import { formatKg, formatSet } from './sets';
 import { joinFacts } from './text';
 
-/** `116.7 kg`, `12 reps`, `2:00`. An estimate always shows its decimal. */
+/** `116.7 kg`, `12 reps`, `2:00`. An estimate always shows its decimal, and a volume past a tonne never does. */
 export function formatMetric(metric: Metric, value: number): string {
   if (metric === 'oneRepMaxKg') return i18n.t('units.kg', { ns: 'training', value: formatOneDecimal(value) });
-  return metric === 'volumeKg' ? formatKg(value) : formatSet({ [metric]: value });
+  if (metric === 'volumeKg') return formatKg(value < 1000 ? value : Math.round(value));
+  return formatSet({ [metric]: value });
 }
 
 /** `+7.5 kg`, `−0.12 s`, `±0`. */

@@ -142,8 +142,12 @@ test('only coaches of an event’s teams run it, each for her own athletes', asy
   await refused(markAll(assistant, eventId, [mia]), 'notInvited');
 
   await markAll(assistant, eventId, [ida]);
+  expect(await db.get('attendanceSheets', eventId)).toMatchObject({ completeTeamIds: [juniors.id] });
   await markAll(coach, eventId, [mia], 'absent');
-  expect((await db.require('attendanceSheets', eventId)).marks).toEqual({ [ida.id]: 'present', [mia.id]: 'absent' });
+  expect(await db.get('attendanceSheets', eventId)).toMatchObject({
+    marks: { [ida.id]: 'present', [mia.id]: 'absent' },
+    completeTeamIds: [seniors.id, juniors.id],
+  });
 });
 
 test('an event for single athletes can be read and marked by its creator', async () => {

@@ -83,7 +83,8 @@ export const AttendanceRow = memo(function AttendanceRow(props: Props): ReactNod
       </Row>
       {attended(attendance) && partly && (
         <NumberInput
-          label={t('attendance.minutes', { name })}
+          label={t('event.minutes')}
+          aria-label={t('attendance.minutes', { name })}
           placeholder={t('attendance.allMinutes', { count: event.durationMin })}
           autoFocus={opened}
           value={minutes}

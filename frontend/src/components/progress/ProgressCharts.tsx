@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   bestPoint,
+  daysBetween,
   improvement,
   MEASURE_METRICS,
   metricPoints,
@@ -17,6 +18,14 @@ import { BarChart } from '../ui/charts/BarChart';
 import { ChartCard } from '../ui/charts/ChartCard';
 import { LineChart } from '../ui/charts/LineChart';
 import type { ChartSeries } from '../ui/charts/series';
+
+const WIDEST_BAR_DAYS = 7;
+
+/** As wide as the two closest training days allow. */
+function barDays(points: readonly MetricPoint[]): number {
+  const gaps = points.map(({ date }, index) => daysBetween(points[index - 1]?.date ?? date, date));
+  return Math.min(WIDEST_BAR_DAYS, ...gaps.filter((gap) => gap > 0));
+}
 
 function MetricCard({ history, metric }: { history: ExerciseHistory; metric: Metric }): ReactNode {
   const { t } = useTranslation('progress');
@@ -40,20 +49,20 @@ function MetricCard({ history, metric }: { history: ExerciseHistory; metric: Met
   const series = [seriesOf(metric, points)];
   // An estimate is only ever shown beside the weight that was really lifted.
   if (metric === 'oneRepMaxKg') series.push(seriesOf('weightKg', metricPoints(history, 'weightKg')));
-  const Chart = metric === 'volumeKg' ? BarChart : LineChart;
+  const format = series.length > 1 ? formatKg : (value: number): string => formatMetric(metric, value);
+  const chart = { label: t(`metrics.${metric}`), series, format };
 
   return (
     <ChartCard
-      title={t(`metrics.${metric}`)}
+      title={chart.label}
       explanation={t(`charts.about.${metric}`)}
       figures={points.length > 1 ? figures : undefined}
     >
-      <Chart
-        label={t(`metrics.${metric}`)}
-        series={series}
-        format={series.length > 1 ? formatKg : (value) => formatMetric(metric, value)}
-        formatTick={metric === 'seconds' ? formatSeconds : undefined}
-      />
+      {metric === 'volumeKg' ? (
+        <BarChart {...chart} barDays={barDays(points)} />
+      ) : (
+        <LineChart {...chart} formatTick={metric === 'seconds' ? formatSeconds : undefined} />
+      )}
     </ChartCard>
   );
 }

@@ -21,7 +21,7 @@ export function RecordRow({ record: { exercise, last, bests }, today, onPress }:
     <RowGroup>
       <ListRow
         title={exercise.name}
-        detail={formatRelativeDay(last.date, today)}
+        detail={t('lastDone', { day: formatRelativeDay(last.date, today) })}
         trailing={
           best && (
             <Stack gap="none" style={styles.best}>

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { unique, type Day, type Session } from '@fifthset/domain';
 import { colors, corners, spacing, type Ink } from '../../constants/theme';
 import { formatRelativeDay } from '../../utils/dates';
+import { formatMetric } from '../../utils/metrics';
 import { formatNumber } from '../../utils/numbers';
-import { formatKg, formatMinutes } from '../../utils/sets';
+import { formatMinutes } from '../../utils/sets';
 import { joinFacts } from '../../utils/text';
 import { Card, Icon, Row, Stack, Text, type IconName } from '../ui';
 
@@ -39,6 +40,11 @@ export function SessionCard({ session, today, badge, onPress }: Props): ReactNod
             <Text variant="smallStrong" ink="brand">
               {formatRelativeDay(date, today)}
             </Text>
+            {rpe !== null && (
+              <Text variant="small" ink="secondary">
+                {t('history.rpe', { rpe })}
+              </Text>
+            )}
             {badge}
           </Row>
           <Text variant="heading">{name}</Text>
@@ -54,16 +60,12 @@ export function SessionCard({ session, today, badge, onPress }: Props): ReactNod
         </Stack>
       </Row>
       <Row wrap gap="xs">
-        <Total
-          icon="time-outline"
-          ink="good"
-          text={joinFacts(formatMinutes(durationMin), !!rpe && t('history.rpe', { rpe }))}
-        />
+        <Total icon="time-outline" ink="good" text={formatMinutes(durationMin)} />
         {totals.setsDone > 0 && (
           <Total icon="layers-outline" ink="info" text={t('training:sets', { count: totals.setsDone })} />
         )}
         {totals.volumeKg > 0 && (
-          <Total icon="barbell-outline" ink="caution" text={formatKg(Math.round(totals.volumeKg))} />
+          <Total icon="barbell-outline" ink="caution" text={formatMetric('volumeKg', totals.volumeKg)} />
         )}
       </Row>
     </Card>

@@ -24,10 +24,8 @@ export function useAttendanceForm(event: TeamEvent, sheet: AttendanceSheet | nul
   const navigation = useAppNavigation();
 
   const form = useAppForm(z.object({ marks: z.array(markSchemaFor(event)) }), { marks: [] }, async ({ marks }) => {
-    if (marks.length > 0) {
-      await call('markAttendance', { eventId: event.id, marks });
-      toast(t('attendance.saved'));
-    }
+    await call('markAttendance', { eventId: event.id, marks });
+    toast(t('attendance.saved'));
     navigation.goBack();
   });
   useDiscardGuard(form);

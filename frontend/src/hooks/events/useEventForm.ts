@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import {
   eventDetailsSchema,
@@ -52,6 +53,13 @@ export function useEventForm(saved: TeamEvent | null, date: Day): AppForm<z.infe
     },
   );
   useDiscardGuard(form);
+
+  // That nobody is invited is said under the teams, and picking a single athlete mends it too.
+  const { control, clearErrors } = form;
+  const hasInvitees = useWatch({ control, name: 'details.inviteeIds' }).length > 0;
+  useEffect(() => {
+    if (hasInvitees) clearErrors('details.teamIds');
+  }, [hasInvitees, clearErrors]);
 
   return form;
 }

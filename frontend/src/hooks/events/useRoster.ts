@@ -1,4 +1,4 @@
-import { isMemberOf, singleInvitees, type Membership, type Rsvp, type TeamEvent } from '@fifthset/domain';
+import { invitedAmong, isMemberOf, type Membership, type Rsvp, type TeamEvent } from '@fifthset/domain';
 import { useAccess } from '../../context/user';
 import type { Loadable } from '../../types/loadable';
 import { allLoaded, mapLoadable } from '../loadables';
@@ -27,11 +27,8 @@ export function useRoster(event: TeamEvent): Loadable<(Athlete & { answer: Rsvp[
   const rsvps = useDocuments('rsvps', { parentId: event.id });
 
   return mapLoadable(allLoaded({ members, rsvps }), (found) => {
-    const guestIds = singleInvitees(event);
     const answers = new Map(found.rsvps.map(({ userId, answer }) => [userId, answer]));
-    const invited = found.members.filter(
-      ({ teamId, userId }) => event.teamIds.includes(teamId) || guestIds.includes(userId),
-    );
+    const invited = invitedAmong(event, found.members);
     return athletesAmong(invited).map((athlete) => ({ ...athlete, answer: answers.get(athlete.id) ?? 'none' }));
   });
 }

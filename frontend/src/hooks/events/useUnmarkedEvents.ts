@@ -1,4 +1,4 @@
-import { addDays, eventEnd, MINUTE_MS, runsEvent, type TeamEvent } from '@fifthset/domain';
+import { addDays, eventEnd, lacksMarks, MINUTE_MS, runsEvent, type TeamEvent } from '@fifthset/domain';
 import { useAccess } from '../../context/user';
 import { useDocument } from '../useDocuments';
 import { useNow, useToday } from '../useNow';
@@ -8,7 +8,7 @@ import { useEvents } from './useEvents';
 /** With today, the four weeks that the ratio looks at. */
 const DAYS_BACK = 27;
 
-/** A coach's past events at which nobody has been marked, oldest first: of one team and its subgroups, or of all. */
+/** A coach's past events with an unmarked athlete, oldest first: of one team and its subgroups, or of all. */
 export function useUnmarkedEvents(teamId?: string): TeamEvent[] {
   const access = useAccess();
   const now = useNow(MINUTE_MS);
@@ -20,9 +20,9 @@ export function useUnmarkedEvents(teamId?: string): TeamEvent[] {
   if (!events || !sheets) return [];
 
   const teamIds = teamId ? [teamId, ...subgroupIds] : access.coachTeamIds;
-  const marked = new Set(sheets.filter(({ marks }) => Object.keys(marks).length > 0).map(({ id }) => id));
+  const sheetsById = new Map(sheets.map((sheet) => [sheet.id, sheet]));
 
   return events
-    .filter((event) => runsEvent(event, access) && event.hostTeamIds.some((id) => teamIds.includes(id)))
-    .filter((event) => !event.cancelled && eventEnd(event) <= now && !marked.has(event.id));
+    .filter((event) => !event.cancelled && eventEnd(event) <= now && runsEvent(event, access))
+    .filter((event) => lacksMarks(event, sheetsById.get(event.id), teamIds));
 }

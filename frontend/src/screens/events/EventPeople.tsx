@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { tallyAttendance, type TeamEvent } from '@fifthset/domain';
+import { lacksMarks, tallyAttendance, type TeamEvent } from '@fifthset/domain';
 import { TallyCard } from '../../components/events/TallyCard';
 import { IconTile, ListRow, QueryView, RowGroup, Section, Text } from '../../components/ui';
 import { useRoster } from '../../hooks/events/useRoster';
@@ -42,11 +42,12 @@ export function EventAnswers({ event }: { event: TeamEvent }): ReactNode {
 }
 
 /** Who came, for a coach. Nothing until someone is marked. */
-export function EventTally({ eventId }: { eventId: string }): ReactNode {
+export function EventTally({ event }: { event: TeamEvent }): ReactNode {
   const { t } = useTranslation('events');
-  const sheet = useDocument('attendanceSheets', eventId).data;
+  const sheet = useDocument('attendanceSheets', event.id).data;
   const markedIds = Object.keys(sheet?.marks ?? {});
   if (!sheet || markedIds.length === 0) return null;
 
-  return <TallyCard name={t('attendance.title')} tally={tallyAttendance([sheet], markedIds)} />;
+  const name = t(lacksMarks(event, sheet, event.hostTeamIds) ? 'attendance.soFar' : 'attendance.title');
+  return <TallyCard name={name} tally={tallyAttendance([sheet], markedIds)} />;
 }

@@ -39,7 +39,7 @@ export function EventScreen({ navigation, route: { params } }: ScreenProps<'Even
             {!on && <Notice tone="danger" text={t('event.cancelled')} detail={t('event.cancelledDetail')} />}
             <EventFacts event={event} />
             {on && takesPartIn(event, access) && <OwnPartCard event={event} />}
-            {on && coach && <EventTally eventId={event.id} />}
+            {on && coach && <EventTally event={event} />}
             {on && <EventAnswers event={event} />}
           </Screen>
         );
