@@ -1,7 +1,8 @@
-import { setAudioModeAsync, useAudioPlayer } from 'expo-audio';
+import { useAudioPlayer } from 'expo-audio';
 import { useCallback } from 'react';
 import beep from '../../assets/beep.wav';
 import { useFeedback } from '../context/feedback';
+import { setAudioMode } from '../services/audioMode';
 import { describeError } from '../utils/errors';
 
 /** A short tone that plays over the athlete's music without pausing it, and with the ringer off. */
@@ -11,7 +12,7 @@ export function useBeep(): () => void {
 
   return useCallback(() => {
     // The mode belongs to the whole app, and recording a voice message changes it.
-    Promise.all([setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: true }), player.seekTo(0)])
+    Promise.all([setAudioMode('playback'), player.seekTo(0)])
       .then(() => player.play())
       .catch((error: unknown) => toast(describeError(error)));
   }, [player, toast]);

@@ -18,8 +18,7 @@ function nextInRun(run: readonly LogItem[]): PlacedRow | undefined {
   return waiting.sort((a, b) => (rowNumber(a) ?? 0) - (rowNumber(b) ?? 0))[0];
 }
 
-/** The set to do now: the next one where the athlete last ticked, then further down, then whatever she passed over. */
-export function currentRow({ items, lastItemId }: WorkoutLog): PlacedRow | undefined {
+function findCurrentRow({ items, lastItemId }: WorkoutLog): PlacedRow | undefined {
   const runs = runsOf(items);
   const last = runs.findIndex((run) => run.some(({ id }) => id === lastItemId));
   const from = Math.max(0, last);
@@ -29,6 +28,20 @@ export function currentRow({ items, lastItemId }: WorkoutLog): PlacedRow | undef
     if (next) return next;
   }
   return undefined;
+}
+
+// Every line on screen asks after every keystroke, and a log never changes once it is made.
+const currentRows = new WeakMap<WorkoutLog, PlacedRow | undefined>();
+
+/** The set to do now: the next one where the athlete last ticked, then further down, then whatever she passed over. */
+export function currentRow(log: WorkoutLog): PlacedRow | undefined {
+  if (!currentRows.has(log)) currentRows.set(log, findCurrentRow(log));
+  return currentRows.get(log);
+}
+
+/** Only the last exercise of a superset has a rest after it. */
+export function endsRound({ items }: WorkoutLog, item: LogItem): boolean {
+  return item.superset === null || items[items.indexOf(item) + 1]?.superset !== item.superset;
 }
 
 /** Whether `next` follows `ticked` within one round of a superset, and so without a rest. */

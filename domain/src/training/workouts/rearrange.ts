@@ -47,7 +47,7 @@ export function addLogItems(log: WorkoutLog, exercises: readonly LibraryExercise
   return { ...log, items: [...log.items, ...added] };
 }
 
-function hasTicks({ rows }: LogItem): boolean {
+export function hasTicks({ rows }: LogItem): boolean {
   return rows.some(({ done }) => done);
 }
 

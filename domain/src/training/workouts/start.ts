@@ -1,8 +1,8 @@
 import { groupBy, localDay, newOwnedId, randomId } from '../../common';
+import { withOwnWeights } from '../assignments/weights';
 import type { ExerciseInfo } from '../exercises/records';
 import type { SetTarget, WorkoutItem } from '../prescription';
 import { MEASURE_VALUES, type SetValues } from '../sets';
-import { targetWeightKg } from '../targets';
 import { EMPTY_LOG, type LogItem, type LogRow, type OpenWorkout, type WorkoutLog } from './log';
 import type { LoggedSet } from './records';
 
@@ -48,24 +48,21 @@ function rowForTarget(exercise: ExerciseInfo, target: SetTarget, targetIndex: nu
   return newLogRow(exercise, { ...target, weightKg: weightKg || undefined }, details);
 }
 
-function withWeightsResolved(item: WorkoutItem, maxKg: number | undefined): WorkoutItem {
-  const sets = item.sets.map((target): SetTarget => {
-    const kg = targetWeightKg(target.load, maxKg, item.exercise.stepKg);
-    return kg === null ? target : { ...target, load: { kind: 'kg', kg } };
-  });
-  return { ...item, sets };
-}
-
 /** Freezes the targets, with each percentage turned into kilograms, and fills every set in with its own. */
 export function logFromTargets(planned: readonly WorkoutItem[], { maxesKg, lastSets }: StartingPoint): WorkoutLog {
   const items = planned.map((plannedItem): LogItem => {
     const { exercise } = plannedItem;
-    const item = withWeightsResolved(plannedItem, maxesKg[exercise.id]);
+    const item = withOwnWeights(plannedItem, maxesKg[exercise.id]);
     const last = lastSets[exercise.id] ?? [];
     const rows = item.sets.map((target, index) => rowForTarget(exercise, target, index, last[index] ?? last.at(-1)));
     return { ...item, rows, skipped: false };
   });
   return { ...EMPTY_LOG, items };
+}
+
+/** A percentage had no working max to turn it into kilograms, and the athlete has yet to choose a weight. */
+export function awaitsWeight({ sets, rows }: LogItem): boolean {
+  return rows.some(({ targetIndex, typed }) => sets[targetIndex ?? -1]?.load.kind === 'percent' && !typed.weightKg);
 }
 
 /** What was done in an earlier workout, ready to be ticked again. */

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MEASURE_VALUES, type WorkoutItem } from '@fifthset/domain';
@@ -9,16 +9,19 @@ import { formatRest } from '../../utils/workouts';
 import { Badge, IconButton, Row, Stack, Text } from '../ui';
 import { setColumns } from './setColumns';
 
-interface Props extends Omit<WorkoutItem, 'superset'> {
+interface Props extends Omit<WorkoutItem, 'superset' | 'restSec'> {
+  /** Null where no rest follows. */
+  restSec: number | null;
   /** `A1` and `A2` in a superset. */
-  supersetLabel: string | null;
+  supersetLabel: string | null | undefined;
+  asksForWeight: boolean;
   showLast: boolean;
   onOpenMenu: (itemId: string) => void;
 }
 
 /** An exercise's name, targets and cue, over the headings of its columns. */
-export const ExerciseHeading = memo(function ExerciseHeading(props: Props): ReactNode {
-  const { id, exercise, sets, restSec, cue, supersetLabel, showLast, onOpenMenu } = props;
+export function ExerciseHeading(props: Props): ReactNode {
+  const { id, exercise, sets, restSec, cue, supersetLabel, asksForWeight, showLast, onOpenMenu } = props;
   const { t } = useTranslation(['workouts', 'training']);
   const targets = formatTargets({ exercise, sets }) || (exercise.perSide && t('item.eachSide'));
   const columns = [
@@ -40,7 +43,7 @@ export const ExerciseHeading = memo(function ExerciseHeading(props: Props): Reac
               {exercise.name}
             </Text>
             <Text variant="small" ink="secondary">
-              {joinFacts(targets, formatRest(restSec))}
+              {joinFacts(targets, restSec !== null && formatRest(restSec))}
             </Text>
           </Stack>
           <IconButton
@@ -55,7 +58,7 @@ export const ExerciseHeading = memo(function ExerciseHeading(props: Props): Reac
             {cue}
           </Text>
         )}
-        {sets.some(({ load }) => load.kind === 'percent') && (
+        {asksForWeight && (
           <Text variant="small" ink="caution">
             {t('item.noMax')}
           </Text>
@@ -71,7 +74,7 @@ export const ExerciseHeading = memo(function ExerciseHeading(props: Props): Reac
       </Row>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   heading: { paddingTop: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.sm },

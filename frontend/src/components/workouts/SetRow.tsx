@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { MEASURE_VALUES, readRow, type ExerciseInfo, type LogRow, type SetValues } from '@fifthset/domain';
 import { colors, corners, spacing, tones } from '../../constants/theme';
@@ -19,7 +19,7 @@ interface Props {
   actions: SetRowActions;
 }
 
-export const SetRow = memo(function SetRow(props: Props): ReactNode {
+export function SetRow(props: Props): ReactNode {
   const { itemId, exercise, row, number, last, current, actions } = props;
   const key = { itemId, rowId: row.id };
   const setName = nameSet(exercise.name, number);
@@ -79,7 +79,7 @@ export const SetRow = memo(function SetRow(props: Props): ReactNode {
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.xs, paddingHorizontal: spacing.sm },

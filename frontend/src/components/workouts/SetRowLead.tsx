@@ -47,7 +47,7 @@ export const SetRowLead = memo(function SetRowLead({ setName, number, last, acti
           style={[setColumns.last, styles.centred]}
         >
           <Text variant="small" ink="secondary" center>
-            {formatSet(last)}
+            {formatSet(last).replace('× ', '×\u00A0')}
           </Text>
         </Touchable>
       )}

@@ -1,6 +1,7 @@
 import { memo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { sizes } from '../../constants/theme';
 import type { SetCell, SetRowActions } from '../../types/workouts';
 import { Input } from '../ui';
 import { setColumns } from './setColumns';
@@ -19,23 +20,32 @@ export const SetValueInput = memo(function SetValueInput(props: Props): ReactNod
   const { t } = useTranslation('workouts');
 
   return (
-    <View style={cell.name === 'reps' ? setColumns.reps : setColumns.value}>
-      <Input
-        ref={ref}
-        cell
-        hideLabel
-        label={t('set.field', { set: setName, value: t(`set.values.${cell.name}`) })}
-        placeholder={optional ? t('set.none') : undefined}
-        inputMode={cell.name === 'reps' ? 'numeric' : 'decimal'}
-        selectTextOnFocus
-        maxLength={12}
-        maxFontSizeMultiplier={1.3}
-        invalid={invalid}
-        value={text}
-        onChange={(typed) => actions.type(cell, typed)}
-        onFocus={() => actions.focus(cell)}
-        onBlur={() => actions.blur(cell)}
-      />
+    <View style={[styles.place, cell.name === 'reps' ? setColumns.reps : setColumns.value]}>
+      {/* Out of the flow, or a browser would lay out every field in the list again at each keystroke. */}
+      <View style={StyleSheet.absoluteFill}>
+        <Input
+          ref={ref}
+          cell
+          hideLabel
+          label={t('set.field', { set: setName, value: t(`set.values.${cell.name}`) })}
+          placeholder={optional ? t('set.none') : undefined}
+          inputMode={cell.name === 'reps' ? 'numeric' : 'decimal'}
+          selectTextOnFocus
+          maxLength={12}
+          maxFontSizeMultiplier={1.3}
+          style={styles.input}
+          invalid={invalid}
+          value={text}
+          onChange={(typed) => actions.type(cell, typed)}
+          onFocus={() => actions.focus(cell)}
+          onBlur={() => actions.blur(cell)}
+        />
+      </View>
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  place: { height: sizes.touch },
+  input: { height: sizes.touch, paddingVertical: 0 },
 });

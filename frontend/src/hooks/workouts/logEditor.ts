@@ -27,6 +27,7 @@ import type { Feedback } from '../../types/feedback';
 import type { ExerciseActions, SetCell, SetRowActions } from '../../types/workouts';
 import { haptics } from '../../utils/haptics';
 import { nameRow, workoutTooLong } from '../../utils/workouts';
+import { listLine, listLines } from './listLines';
 import { createRowFollower, type RowFollower } from './rowFollower';
 
 const t = i18n.getFixedT(null, 'workouts');
@@ -65,7 +66,7 @@ export interface LogEditor extends Omit<LogSource, 'write'> {
 export function createLogEditor({ store, write, live }: LogSource, { tell, toast }: Feedback): LogEditor {
   const read = (): WorkoutLog => store.getState().log;
   const view: LogEditor['view'] = createStore(() => ({ cell: null, sheet: null }));
-  const follower = createRowFollower((itemId) => read().items.findIndex(({ id }) => id === itemId));
+  const follower = createRowFollower(({ itemId, rowId }) => listLines(read()).indexOf(listLine(itemId, rowId)));
   let typingIn: SetCell | null = null;
 
   function change(apply: LogChange): void {
@@ -85,6 +86,7 @@ export function createLogEditor({ store, write, live }: LogSource, { tell, toast
   function stopTyping(): void {
     if (!view.getState().cell) return;
     Keyboard.dismiss();
+    typingIn = null;
     view.setState({ cell: null });
   }
 

@@ -43,7 +43,7 @@ export function DockButtons({ editor, onFinish }: { editor: LogEditor; onFinish:
     resting: () => [
       adjust(-1),
       adjust(1),
-      { variant: 'outline', label: t('dock.skipRest'), onPress: () => change(stopTimer) },
+      { variant: 'outline', label: t('dock.skip'), spokenLabel: t('dock.skipRest'), onPress: () => change(stopTimer) },
     ],
     holding: () => [
       { flex: 2, label: t('dock.stopHold'), onPress: () => change((log) => stopHold(log, Date.now())) },
@@ -62,7 +62,7 @@ export function DockButtons({ editor, onFinish }: { editor: LogEditor; onFinish:
   return (
     <Row>
       {buttons[phase]().map((button, position) => (
-        <Button key={position} flex={1} size="small" {...button} />
+        <Button key={position} flex={1} {...button} />
       ))}
     </Row>
   );

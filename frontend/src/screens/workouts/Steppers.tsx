@@ -20,13 +20,12 @@ export function Steppers({ editor, children }: PropsWithChildren<{ editor: LogEd
         <Button
           key={direction}
           flex={1}
-          size="small"
           variant="secondary"
           label={t(direction < 0 ? 'dock.minus' : 'dock.plus', { step })}
           onPress={() => editor.change((log) => stepSetValue(log, cell, cell.name, direction))}
         />
       ))}
-      <Button flex={1} size="small" variant="outline" label={t('common:done')} onPress={editor.stopTyping} />
+      <Button variant="outline" label={t('common:done')} onPress={editor.stopTyping} />
     </Row>
   );
 }
