@@ -34,7 +34,7 @@ function MetricCard({ history, metric }: { history: ExerciseHistory; metric: Met
   if (!first || !latest || !best) return null;
 
   const gain = improvement(history.exercise, metric, first.value, latest.value);
-  const change = roundTo(latest.value - first.value, 2);
+  const change = roundTo(latest.value - first.value, metric === 'volumeKg' ? 0 : 2);
   const figures: Figure[] = [
     { caption: t('charts.best'), value: formatMetric(metric, best.value) },
     { caption: t('charts.latest'), value: formatMetric(metric, latest.value) },

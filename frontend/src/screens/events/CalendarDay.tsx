@@ -24,12 +24,14 @@ export function CalendarDay({ day, today, entries }: Props): ReactNode {
     if (entry.kind !== 'workout') {
       return <EventRow key={id} event={entry.event} onPress={() => navigation.navigate('Event', { eventId: id })} />;
     }
+
+    const { workout, planName } = entry.assignment;
     return (
       <ListRow
         key={id}
         leading={<IconTile {...ENTRY_LOOKS.workout} />}
-        title={entry.assignment.workout.name}
-        detail={joinFacts(t('kinds.workout'), entry.assignment.planName)}
+        title={workout.name}
+        detail={joinFacts(t('kinds.workout'), planName !== workout.name && planName)}
         onPress={() => navigation.navigate('Assignment', { assignmentId: id })}
       />
     );
