@@ -13,6 +13,11 @@ export function knowing(userId: string): Query<'conversations'> {
   return { where: [['knownIds', 'array-contains', userId]] };
 }
 
+/** Both writers of `recent` use it, so that a deleted account's id goes whichever of them runs last. */
+function withoutDeletedSenders(recent: Conversation['recent'], names: Conversation['names']): Conversation['recent'] {
+  return recent.map(({ senderId, sentAt }) => ({ senderId: senderId && senderId in names ? senderId : null, sentAt }));
+}
+
 /** Brings a conversation's people up to date. It also creates a team's, and removes one whose team or people are gone. */
 export async function refreshConversation(id: string, { db, now }: Context): Promise<void> {
   const { value, readAt } = await db.snapshot((reader) => deriveConversation(reader, id, now));
@@ -23,7 +28,11 @@ export async function refreshConversation(id: string, { db, now }: Context): Pro
       readAt,
       fields(current) {
         if (!current) return conversation.type === 'team' ? { ...conversation, chosenIds: [], recent: [] } : null;
-        return { ...conversation, chosenIds: current.chosenIds.filter((userId) => userId in conversation.names) };
+        return {
+          ...conversation,
+          chosenIds: current.chosenIds.filter((userId) => userId in conversation.names),
+          recent: withoutDeletedSenders(current.recent, conversation.names),
+        };
       },
     });
     // The team may have been deleted, and cleared away, since the snapshot.
@@ -60,6 +69,9 @@ export async function refreshRecent(id: string, { db }: Context): Promise<void> 
       limit: MAX_COUNTED + 1,
     }),
   );
-  const recent = messages.map(({ senderId, sentAt }) => ({ senderId, sentAt }));
-  await db.publish('conversations', id, { readAt, guard: 'recentReadAt', fields: (current) => current && { recent } });
+  await db.publish('conversations', id, {
+    readAt,
+    guard: 'recentReadAt',
+    fields: (current) => current && { recent: withoutDeletedSenders(messages, current.names) },
+  });
 }

@@ -1,7 +1,7 @@
 import { unique } from '@fifthset/domain';
 import type { Eraser } from '../server/area';
 import { inParallel } from '../server/inParallel';
-import { knowing, refreshConversations, refreshRecent } from './conversations';
+import { knowing, refreshConversations } from './conversations';
 
 const PAGE_SIZE = 500;
 const WITHOUT_MEDIA = { mediaKey: null, durationSec: null, deleted: true };
@@ -22,10 +22,7 @@ const disownMessages: Eraser = async (userId, context) => {
 };
 
 export const eraseFromChats: Eraser = async (userId, context) => {
-  const conversations = await context.db.pick('conversations', [], knowing(userId));
-
   await disownMessages(userId, context);
-  await inParallel(conversations, ({ id }) => refreshRecent(id, context));
-  await refreshConversations(conversations, context);
+  await refreshConversations(await context.db.pick('conversations', [], knowing(userId)), context);
   await context.db.deleteAll('reads', { parentId: userId });
 };

@@ -34,7 +34,7 @@ export const followTeam: Reaction<'teams'> = async ({ id, before, after }, conte
 };
 
 export const followMessage: Reaction<'messages'> = async ({ before, after }, context) => {
-  // Messages vanish only with their conversation, and lose their sender only to the eraser, which recounts once.
+  // Deleting a team or an account changes thousands of messages at once, and none of those needs a recount.
   if (after?.senderId) await refreshRecent(after.conversationId, context);
   if (before?.mediaKey && !after?.mediaKey) await context.media?.delete(before.mediaKey);
 };

@@ -60,6 +60,11 @@ test('a deleted account leaves its words without a sender, and no name, id or fi
   await server.settle();
 
   await adult.call('deleteAccount', {});
+  // The trigger on her vanished access usually outruns the erasers.
+  const deletion = await server.takeChanges();
+  await server.db.write((writer) => writer.delete('access', adult.id));
+  await server.settle();
+  await Promise.all(deletion.map(server.react));
   await server.settle();
   const left = await Promise.all((['conversations', 'messages'] as const).map((name) => server.db.list(name, {})));
   expect(JSON.stringify(left)).not.toMatch(new RegExp(`${adult.id}|${adult.name}`));
