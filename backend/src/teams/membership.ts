@@ -33,6 +33,9 @@ export const removeMember: Handler<'removeMember'> = ({ teamId, userId }, { acce
 export const setMemberRole: Handler<'setMemberRole'> = ({ teamId, userId, role }, { access, db, now }) =>
   db.transaction(async (tx) => {
     requireManager(access, teamId);
+    // An athlete shows her health data to the coaches, which nobody else may decide for her.
+    if (role === 'athlete' && userId !== access.id) throw new Refusal('notAllowed');
+
     const before = await readRoster(tx, teamId);
     if (membershipIn(before, userId)?.status !== 'active') throw new Refusal('memberHasLeft');
     if (role === 'coach' && isMinor(await tx.require('access', userId), now)) throw new Refusal('coachMustBeAdult');

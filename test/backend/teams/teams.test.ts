@@ -50,6 +50,17 @@ test('the last coach hands over first, and never to a minor', async () => {
   expect((await accessOf(minor)).coachIds).toEqual([parent.id]);
 });
 
+test('only a coach herself steps down to athlete, which shows her health data to the others', async () => {
+  const [coach, second] = await Promise.all([newCoach(), newCoach()]);
+  const team = await createTeam(coach, 'First Team');
+  await addCoach(coach, team, second);
+  const change = { teamId: team.id, userId: coach.id, role: 'athlete' } as const;
+
+  await refused(second.call('setMemberRole', change), 'notAllowed');
+  await coach.call('setMemberRole', change);
+  expect(await accessOf(coach)).toMatchObject({ manageTeamIds: [], coachIds: [second.id] });
+});
+
 test('leaving one of two teams keeps a coach of both, and leaves that team’s subgroups', async () => {
   const [coach, athlete] = await Promise.all([newCoach(), newAdult()]);
   const indoor = await createTeam(coach, 'Indoor', [athlete]);

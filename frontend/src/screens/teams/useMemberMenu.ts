@@ -17,13 +17,12 @@ export function useMemberMenu(): (member: Membership) => MenuItem[] {
   const minor = useIsMinor();
   const chat = useOpenChat();
 
-  const otherRole = ({ role }: Membership): 'athlete' | 'coach' => (role === 'coach' ? 'athlete' : 'coach');
-  const swapRole = useConfirmedAction(
-    (member: Membership) => ({
-      ...t(`members.make.${otherRole(member)}`, { name: member.userName, returnObjects: true }),
+  const setRole = useConfirmedAction(
+    ({ userName: name }: Membership, role: 'athlete' | 'coach') => ({
+      ...t(`members.make.${role}`, { name, returnObjects: true }),
       destructive: false,
     }),
-    (member) => call('setMemberRole', { teamId: member.teamId, userId: member.userId, role: otherRole(member) }),
+    ({ teamId, userId }, role) => call('setMemberRole', { teamId, userId, role }),
   );
   const remove = useConfirmedAction(
     ({ userName }: Membership) => t('members.remove', { name: userName, returnObjects: true }),
@@ -32,14 +31,19 @@ export function useMemberMenu(): (member: Membership) => MenuItem[] {
 
   return (member) => {
     const { teamId, userId } = member;
-    if (userId === access.id) return [];
-
     const active = member.status === 'active';
     const approvedMinor = member.approverId !== null;
     const coaches = active && isCoachOf(access, teamId) && member.role === 'athlete';
     const isPeer = active && isMemberOf(access, teamId) && minor === approvedMinor;
     // Who is in a subgroup is changed by editing it.
     const manages = isManagerOf(access, teamId) && member.parentTeamId === null;
+
+    const toRole = (role: 'athlete' | 'coach'): MenuItem => ({
+      label: t(`members.make.${role}.confirm`),
+      icon: 'swap-horizontal-outline',
+      onPress: () => setRole.run(member, role),
+    });
+    if (userId === access.id) return manages ? [toRole(member.role === 'coach' ? 'athlete' : 'coach')] : [];
 
     const items: (MenuItem | false)[] = [
       coaches && {
@@ -57,13 +61,7 @@ export function useMemberMenu(): (member: Membership) => MenuItem[] {
         icon: 'chatbubble-outline',
         onPress: () => chat.direct(userId),
       },
-      manages &&
-        active &&
-        !approvedMinor && {
-          label: t(`members.make.${otherRole(member)}.confirm`),
-          icon: 'swap-horizontal-outline',
-          onPress: () => swapRole.run(member),
-        },
+      manages && active && !approvedMinor && member.role === 'athlete' && toRole('coach'),
       manages && {
         label: t('members.remove.confirm'),
         icon: 'person-remove-outline',
