@@ -2,7 +2,7 @@ import { membershipId } from '@fifthset/domain';
 import { createTeam } from '../emulator/club';
 import { newCredentials } from '../emulator/localServer';
 import { expect, test } from './fixtures';
-import { button, enterCredentials, input, text } from './steps';
+import { button, enterCredentials, input, tab, text } from './steps';
 
 test('a new name, a notification choice and the device’s time zone reach the server', async ({ server, openPhone }) => {
   const carla = await server.signUp('Carla Ruiz', { role: 'coach' });
@@ -23,6 +23,19 @@ test('a new name, a notification choice and the device’s time zone reach the s
   await expect
     .poll(() => server.db.get('memberships', membershipId(team.id, carla.id)))
     .toMatchObject({ userName: 'Carla Mendes' });
+});
+
+test('signing out during a workout asks first', async ({ server, openPhone }) => {
+  const page = await openPhone(await server.signUp('Ana Silva'));
+  await tab(page, 'Training').click();
+  await button(page, 'Start an empty workout').click();
+  await button(page, 'Back').click();
+  await tab(page, 'Home').click();
+  await button(page, 'Settings').click();
+
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog', { name: 'Sign out during a workout?' }), 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
 });
 
 test('deleting an account takes the password, and clears the server and the device', async ({ server, openPhone }) => {

@@ -32,8 +32,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           detail={user.email}
           onPress={() => navigation.navigate('Profile')}
         />
-        {rowTo(minor ? 'Guardians' : 'GuardianHome', 'shield-checkmark-outline')}
       </RowGroup>
+      <RowGroup>{rowTo(minor ? 'Guardians' : 'GuardianHome', 'shield-checkmark-outline')}</RowGroup>
       <NotificationsSection />
       <Section title={t('settings.data')}>
         <RowGroup>

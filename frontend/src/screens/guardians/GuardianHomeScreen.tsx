@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, IconButton, QueryView, Screen, Section } from '../../components/ui';
@@ -62,17 +63,20 @@ export function GuardianHomeScreen(): ReactNode {
   const { t } = useTranslation(['guardians', 'account']);
   const navigation = useAppNavigation();
   const wards = useWards();
+  const isHomeTab = useRoute().name === 'Home';
 
   return (
     <Screen
       title={t('home.title')}
       actions={
-        <IconButton
-          variant="raised"
-          icon="settings-outline"
-          label={t('account:settings.title')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        isHomeTab && (
+          <IconButton
+            variant="raised"
+            icon="settings-outline"
+            label={t('account:settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        )
       }
     >
       <QueryView query={wards} skeleton={[150]}>

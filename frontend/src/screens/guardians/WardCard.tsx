@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GuardianLink } from '@fifthset/domain';
-import { Avatar, ListRow, Menu, RowGroup } from '../../components/ui';
+import { Avatar, IconTile, ListRow, Menu, RowGroup } from '../../components/ui';
 import { useServices } from '../../context/services';
 import { useTeamsJoined } from '../../hooks/teams/useTeamsJoined';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -45,11 +45,23 @@ export function WardCard({
           />
         }
       />
-      <ListRow icon="calendar-outline" title={t('ward.schedule')} onPress={() => navigate('Schedule', { athleteId })} />
+      <ListRow
+        leading={<IconTile name="calendar-outline" />}
+        title={t('ward.schedule')}
+        onPress={() => navigate('Schedule', { athleteId })}
+      />
       {sharesHealth ? (
-        <ListRow icon="pulse-outline" title={t('ward.health')} onPress={() => navigate('AthleteLoad', { athleteId })} />
+        <ListRow
+          leading={<IconTile name="pulse-outline" />}
+          title={t('ward.health')}
+          onPress={() => navigate('AthleteLoad', { athleteId })}
+        />
       ) : (
-        <ListRow icon="lock-closed-outline" title={t('ward.health')} detail={t('ward.notShared', { name })} />
+        <ListRow
+          leading={<IconTile name="lock-closed-outline" tone="neutral" />}
+          title={t('ward.health')}
+          detail={t('ward.notShared', { name })}
+        />
       )}
     </RowGroup>
   );

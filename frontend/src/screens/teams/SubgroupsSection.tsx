@@ -32,7 +32,7 @@ export function SubgroupsSection({ team }: { team: Team }): ReactNode {
               {found.map(({ id, name }) => (
                 <ListRow
                   key={id}
-                  icon="git-branch-outline"
+                  icon="people-outline"
                   title={name}
                   onPress={() => navigation.push('Team', { teamId: id })}
                 />

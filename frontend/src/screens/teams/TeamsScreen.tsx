@@ -5,8 +5,10 @@ import { TeamTree } from '../../components/teams/TeamTree';
 import { Button, EmptyState, IconButton, QueryView, Screen, Section, Text } from '../../components/ui';
 import { useServices } from '../../context/services';
 import { useAccess, useSignedInUser } from '../../context/user';
+import { useIsMinor } from '../../hooks/account/useIsMinor';
 import { allLoaded } from '../../hooks/loadables';
 import { useTeams } from '../../hooks/teams/useTeams';
+import { useTeamsJoined } from '../../hooks/teams/useTeamsJoined';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDocumentsByKey } from '../../hooks/useDocuments';
 import { MinorSection } from '../guardians/MinorSection';
@@ -28,7 +30,7 @@ function ClubSection({ club, teams }: { club?: Club; teams: readonly Team[] }): 
   };
   return (
     <Section
-      title={club?.name ?? t('list.yours')}
+      title={club?.name ?? t(access.clubIds.length === 0 ? 'list.yours' : 'list.others')}
       action={club && access.adminClubIds.includes(club.id) ? manage : undefined}
     >
       <TeamTree teams={own} access={access} onOpen={(teamId) => navigation.navigate('Team', { teamId })} />
@@ -44,6 +46,7 @@ export function TeamsScreen(): ReactNode {
   const access = useAccess();
   const founder = mayFoundTeams(useSignedInUser(), access);
   const [creating, setCreating] = useState<'team' | 'club' | null>(null);
+  const pending = useTeamsJoined(useIsMinor() ? [access.id] : [], 'pending_guardian').data ?? [];
   const tree = allLoaded({
     teams: useTeams(unique([...access.teamIds, ...access.manageTeamIds])),
     clubs: useDocumentsByKey('clubs', access.clubIds, { keep: true }),
@@ -76,7 +79,7 @@ export function TeamsScreen(): ReactNode {
                 <ClubSection key={club.id} club={club} teams={teams} />
               ))}
             <ClubSection teams={teams} />
-            {teams.length + clubs.length === 0 && (
+            {teams.length + clubs.length + pending.length === 0 && (
               <EmptyState
                 icon="people-outline"
                 title={t('list.empty')}
