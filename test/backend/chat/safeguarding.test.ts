@@ -2,6 +2,8 @@ import { expect, test } from 'vitest';
 import { addCoach, createSubgroup, createTeam, joinTeam, linkGuardian } from '../../emulator/club';
 import { bornYearsAgo, idsOf, openScene, REFUSED } from './scene';
 
+const PATIENT = { timeout: 45_000 };
+
 test('a guardian reads and writes in every kind of conversation, also one that began before her link', async () => {
   const { server, team, coach, adult, minor, mother, say, read, direct, group } = await openScene();
   const subgroup = await createSubgroup(coach, team, 'Setters', [minor]);
@@ -98,13 +100,31 @@ test('a removed member and her guardian read and are pushed nothing further, eve
   }
 });
 
-test('a coach who is made an athlete can no longer write to a minor alone', async () => {
+test('a thread that a removed member left open delivers nothing further', async () => {
+  const { team, coach, adult, as, say } = await openScene();
+  const heard: unknown[] = [];
+  as(adult).watch(
+    'messages',
+    { query: { parentId: team.id } },
+    {
+      onData: (messages) => heard.push(messages),
+      onError: (error) => heard.push(error),
+    },
+  );
+  await expect.poll(() => heard, PATIENT).toEqual([[]]);
+
+  await coach.call('removeMember', { teamId: team.id, userId: adult.id });
+  await say(coach, team.id, 'After she left');
+  await expect.poll(() => heard, PATIENT).toMatchObject([[], REFUSED]);
+});
+
+test('a coach who steps down can no longer write to a minor alone', async () => {
   const { team, coach, adult, minor, say, direct } = await openScene();
   await addCoach(coach, team, adult);
   const chat = await direct(adult, minor);
   await say(adult, chat, 'As your coach');
 
-  await coach.call('setMemberRole', { teamId: team.id, userId: adult.id, role: 'athlete' });
+  await adult.call('setMemberRole', { teamId: team.id, userId: adult.id, role: 'athlete' });
   await expect(say(adult, chat, 'As your teammate')).rejects.toMatchObject(REFUSED);
 });
 
