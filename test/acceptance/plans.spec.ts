@@ -16,6 +16,24 @@ async function chooseFromMenu(page: Page, owner: string, action: string) {
   await button(page.getByRole('dialog'), action).click();
 }
 
+/** A list that is still measuring its rows ignores a drag, so the whole gesture is tried until it takes. */
+async function dragAbove(page: Page, exerciseId: string, otherId: string) {
+  const handle = (id: string) => page.getByTestId(`handle-${id}`);
+  const place = (id: string) => handle(id).evaluate((element) => element.getBoundingClientRect().toJSON() as DOMRect);
+
+  await expect(async () => {
+    await page.mouse.up();
+    await handle(exerciseId).hover();
+    const { x, y } = await place(otherId);
+    await page.mouse.down();
+    await page.mouse.move(x, y, { steps: 20 });
+    await expect
+      .poll(async () => (await place(otherId)).top > (await place(exerciseId)).bottom, { timeout: 5000 })
+      .toBe(true);
+  }).toPass({ timeout: 45_000 });
+  await page.mouse.up();
+}
+
 test('six exercises at 3 × 5 @ 60 kg take at most 15 taps from Home, and assigning them at most 5 more', async ({
   server,
   openPhone,
@@ -105,17 +123,7 @@ test('a workout is reordered and grown into a four-week block of two days', asyn
   const page = await openPhone(coach);
   await page.goto(`/plan-builder/${planId}`);
 
-  const handles = page.getByTestId('drag-handle');
-  await handles.last().hover();
-  await page.mouse.down();
-  await expect(async () => {
-    const [dragged, first] = await Promise.all([handles.last().boundingBox(), handles.first().boundingBox()]);
-    const name = await input(page, 'Plan name').boundingBox();
-    if (!dragged || !first || !name) throw new Error('The rows are not laid out yet.');
-    await page.mouse.move(dragged.x + 20, name.y + name.height, { steps: 20 });
-    expect(dragged.y).toBeLessThan(first.y);
-  }).toPass();
-  await page.mouse.up();
+  await dragAbove(page, 'pull-up', 'back-squat');
   await expect(rows(page)).toHaveText([/^Pull-up/, /^Back squat/, /^Plank/]);
 
   await chooseFromMenu(page, 'Back squat', 'Move up');

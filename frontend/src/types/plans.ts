@@ -9,8 +9,7 @@ export interface KeptDraft {
   draft: PlanDraft;
 }
 
-/** An open builder. Each part of the screen listens to its own part of it, so that a keystroke redraws little. */
-export type BuilderStore = StoreApi<{
+export interface BuilderState {
   draft: PlanDraft;
   /** The index of the day on show. */
   dayIndex: number;
@@ -18,4 +17,7 @@ export type BuilderStore = StoreApi<{
   unsaved: boolean;
   /** True once saving was refused. From then on, what stands in its way is shown as the coach types. */
   refused: boolean;
-}>;
+}
+
+/** An open builder. Each part of the screen listens to its own part of it, so that a keystroke redraws little. */
+export type BuilderStore = StoreApi<BuilderState>;

@@ -10,7 +10,7 @@ export function itemsOfDay({ days }: PlanDraft, dayId: string): ItemDraft[] {
   return days.find(({ id }) => id === dayId)?.items ?? [];
 }
 
-interface ItemPlace {
+export interface ItemPlace {
   item: ItemDraft;
   index: number;
   isLast: boolean;
@@ -18,6 +18,7 @@ interface ItemPlace {
   hasRoom: boolean;
   supersetLabel: string | null;
   joinedAbove: boolean;
+  joinedBelow: boolean;
 }
 
 /** A row and where it stands among the others. Null once it has been removed. */
@@ -34,6 +35,7 @@ export function placeOfItem(draft: PlanDraft, dayId: string, itemId: string): It
     hasRoom: items.length < MAX_ITEMS_PER_WORKOUT,
     supersetLabel: supersetLabels(items)[index] ?? null,
     joinedAbove: item.superset !== null && item.superset === items[index - 1]?.superset,
+    joinedBelow: item.superset !== null && item.superset === items[index + 1]?.superset,
   };
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { fromItemDraft, type ItemDraft } from '@fifthset/domain';
+import { fromItemDraft, type ItemDraft, type ItemPlace } from '@fifthset/domain';
 import { spacing, tones } from '../../constants/theme';
 import { formatRest, formatWeeklyStep } from '../../utils/plans';
 import { joinFacts } from '../../utils/text';
@@ -10,8 +10,7 @@ import { ExerciseName } from './ExerciseName';
 import { TargetRows } from './TargetRows';
 
 interface Props {
-  item: ItemDraft;
-  supersetLabel: string | null;
+  place: ItemPlace;
   severalWeeks: boolean;
   handle: ReactNode;
   menu: ReactNode;
@@ -20,15 +19,16 @@ interface Props {
 }
 
 /** One exercise in the builder: its targets to type in, and the rest of its options a tap away. */
-export function ItemCard({ item, supersetLabel, severalWeeks, handle, menu, onChange, onOpen }: Props): ReactNode {
+export function ItemCard({ place, severalWeeks, handle, menu, onChange, onOpen }: Props): ReactNode {
   const { t } = useTranslation('plans');
+  const { item, supersetLabel, joinedBelow } = place;
   const { name, perSide } = item.exercise;
   const valid = fromItemDraft(item, severalWeeks);
   const facts =
     valid &&
     joinFacts(
       perSide && t('item.eachSide'),
-      item.follows ? t('item.follows') : formatRest(valid.restSec),
+      item.follows ? t('item.follows') : joinedBelow ? t('item.straightOn') : formatRest(valid.restSec),
       valid.weeklyStep && formatWeeklyStep(valid.weeklyStep),
     );
 

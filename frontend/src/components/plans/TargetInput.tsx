@@ -30,7 +30,7 @@ export function TargetInput({ unit, onChange, wide, unitSwitch, ...input }: Prop
         hideLabel
         accessory={accessory}
         onChange={(value) => onChange(value ?? undefined)}
-        style={!unitSwitch && styles.beforeUnit}
+        style={!unitSwitch && (unit.length > 1 ? styles.beforeUnit : styles.beforeLetter)}
       />
       {!unitSwitch && (
         <View aria-hidden style={styles.unit}>
@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
   narrow: { flexGrow: 1, flexBasis: 68 },
   wide: { flexGrow: 1, flexBasis: 100 },
   beforeUnit: { paddingRight: spacing.xxl },
+  beforeLetter: { paddingRight: spacing.lg + spacing.xs },
   unit: { position: 'absolute', top: 0, bottom: 0, right: spacing.sm, justifyContent: 'center', pointerEvents: 'none' },
   switch: { justifyContent: 'center', paddingHorizontal: spacing.xs },
   switchFace: { paddingVertical: 7, borderRadius: corners.small, overflow: 'hidden', backgroundColor: colors.divider },

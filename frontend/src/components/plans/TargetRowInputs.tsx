@@ -30,7 +30,9 @@ export function TargetRowInputs({ targets, row, index, onChange }: Props): React
 
   const cells = targetCells(targets, row).map((cell) => {
     const kind = cell.name === 'weight' && inPercent ? ('percent' as const) : cell.name;
-    return { ...cell, kind, label: t(`cells.${kind}.label`), problem: problemWith(cell.schema, cell.value) };
+    const problem =
+      kind === 'reps' && Number.isNaN(cell.value) ? t('targets.oneNumber') : problemWith(cell.schema, cell.value);
+    return { ...cell, kind, label: t(`cells.${kind}.label`), problem };
   });
 
   const unitSwitch = {
@@ -50,12 +52,16 @@ export function TargetRowInputs({ targets, row, index, onChange }: Props): React
           <TargetInput
             key={cell.kind}
             label={t('targets.field', { field: cell.label, name: subject })}
-            unit={t(`cells.${cell.kind}.unit`)}
+            unit={
+              cell.kind === 'weight' && row.weightMode === 'bodyweight'
+                ? t('targets.addedKg')
+                : t(`cells.${cell.kind}.unit`)
+            }
             value={cell.value}
             invalid={!!cell.problem}
             decimal={!WHOLE_NUMBERS.includes(cell.name)}
             parse={(typed) => parseTargetCell(cell.kind, typed)}
-            placeholder={t(cell.kind === 'weight' ? `targets.empty.${row.weightMode}` : 'targets.empty.percent')}
+            placeholder={t(cell.kind === 'weight' && row.weightMode === 'kg' ? 'targets.anyWeight' : 'targets.unset')}
             wide={cell.name === 'weight' || cell.name === 'centimetres'}
             unitSwitch={cell.name === 'weight' && measure === 'weightReps' ? unitSwitch : undefined}
             onChange={(value) => enter(cell.name, value)}

@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { createStore } from 'zustand/vanilla';
 import { fromPlanDraft } from '@fifthset/domain';
-import type { BuilderStore, KeptDraft } from '../../types/plans';
+import { useFeedback } from '../../context/feedback';
+import type { BuilderState, BuilderStore, KeptDraft } from '../../types/plans';
 import { haptics } from '../../utils/haptics';
 import { numberedDay } from '../../utils/plans';
 import { useOfferPlanUpdate } from '../assignments/useOfferPlanUpdate';
@@ -16,26 +18,28 @@ export function useBuilder({ planId, isNew, draft }: KeptDraft): {
   save: Action;
   discard: () => void;
 } {
+  const { t } = useTranslation('plans');
+  const { toast } = useFeedback();
   const navigation = useAppNavigation();
   const drafts = useKeptDrafts();
   const savePlan = useSavePlan();
   const offerUpdate = useOfferPlanUpdate();
-  const [store] = useState<BuilderStore>(() =>
-    createStore(() => ({ draft, dayIndex: 0, unsaved: drafts.find(planId) !== undefined, refused: false })),
-  );
+  const [store] = useState(() => {
+    const unsaved = drafts.find(planId) !== undefined;
+    const opened = createStore<BuilderState>(() => ({ draft, dayIndex: 0, unsaved, refused: false }));
+    // It outlasts the screen, so that Undo still reaches the kept draft just after going back.
+    opened.subscribe((state, before) => {
+      if (state.draft === before.draft) return;
+      drafts.keep({ planId, isNew, draft: state.draft });
+      if (!state.unsaved) opened.setState({ unsaved: true });
+    });
+    return opened;
+  });
 
+  // With the id in its address, a reloaded page comes back to this draft.
   useEffect(
-    () =>
-      store.subscribe((state, before) => {
-        if (state.draft === before.draft) return;
-        drafts.keep({ planId, isNew, draft: state.draft });
-        if (state.unsaved) return;
-
-        store.setState({ unsaved: true });
-        // With the id in its address, a reloaded page comes back to this draft.
-        navigation.setParams({ planId });
-      }),
-    [store, drafts, navigation, planId, isNew],
+    () => store.subscribe((state, before) => state.unsaved !== before.unsaved && navigation.setParams({ planId })),
+    [store, navigation, planId],
   );
 
   const save = useAction(async () => {
@@ -48,6 +52,7 @@ export function useBuilder({ planId, isNew, draft }: KeptDraft): {
     await savePlan({ ...result, id: planId });
     drafts.forget(planId);
     haptics.success();
+    toast(t('builder.saved'));
     if (isNew) return navigation.replace('Plan', { planId });
 
     navigation.popTo('Plan', { planId });

@@ -32,8 +32,8 @@ export function usePlanActions(): PlanActions {
   });
 
   function duplicate(plan: Plan): void {
-    const room = field.NAME_LENGTH - t('actions.copyName', { name: '' }).length;
-    adopt.run({ ...plan, name: t('actions.copyName', { name: plan.name.slice(0, room) }) });
+    const name = t('actions.copyName', { name: plan.name });
+    adopt.run({ ...plan, name: name.length <= field.NAME_LENGTH ? name : plan.name });
   }
 
   return {

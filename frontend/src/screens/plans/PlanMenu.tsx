@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Plan } from '@fifthset/domain';
 import { Menu } from '../../components/ui';
-import { useAssignsToOthers } from '../../hooks/plans/useAssignsToOthers';
 import { usePlanActions } from '../../hooks/plans/usePlanActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsCoach } from '../../hooks/useIsCoach';
 
 export function PlanMenu({ plan }: { plan: Plan }): ReactNode {
   const { t } = useTranslation('plans');
   const navigation = useAppNavigation();
   const { duplicate, copyAsText, archive, restore } = usePlanActions();
-  const assign = t(useAssignsToOthers() ? 'actions.assign' : 'actions.schedule');
+  const assign = t(useIsCoach() ? 'actions.assign' : 'actions.schedule');
   const { id: planId, name, archived } = plan;
 
   return (

@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 import { PlanPreview } from '../../components/plans/PlanPreview';
 import { Button, IconButton, Notice, RecordView, Screen } from '../../components/ui';
 import { useWorkspace } from '../../context/workspace';
-import { useAssignsToOthers } from '../../hooks/plans/useAssignsToOthers';
 import { usePlanActions } from '../../hooks/plans/usePlanActions';
 import { usePlan } from '../../hooks/plans/usePlans';
+import { useIsCoach } from '../../hooks/useIsCoach';
 import { useStartWorkout } from '../../hooks/workouts/useStartWorkout';
 import type { ScreenProps } from '../../types/routes';
 import { PlanAssignmentsSection } from '../assignments/PlanAssignmentsSection';
@@ -18,7 +18,7 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>): ReactNod
   const query = usePlan(planId);
   const start = useStartWorkout();
   const { restore } = usePlanActions();
-  const assign = t(useAssignsToOthers() ? 'actions.assign' : 'actions.schedule');
+  const assign = t(useIsCoach() ? 'actions.assign' : 'actions.schedule');
   const hasDraft = useStore(useWorkspace().stores.planDrafts, ({ drafts }) =>
     drafts.some((kept) => kept.planId === planId),
   );

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Shortcuts } from '../../components/plans/Shortcuts';
 import { Button, Stack } from '../../components/ui';
-import { useAssignsToOthers } from '../../hooks/plans/useAssignsToOthers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsCoach } from '../../hooks/useIsCoach';
 import { useStartWorkout } from '../../hooks/workouts/useStartWorkout';
 
 const FOR_COACHES = [
@@ -24,7 +24,7 @@ export function ShortcutsSection(): ReactNode {
   const { t } = useTranslation('plans');
   const navigation = useAppNavigation();
   const start = useStartWorkout();
-  const routes = useAssignsToOthers() ? [...FOR_COACHES, ...FOR_EVERYONE] : FOR_EVERYONE;
+  const routes = useIsCoach() ? [...FOR_COACHES, ...FOR_EVERYONE] : FOR_EVERYONE;
 
   return (
     <Stack gap="sm">

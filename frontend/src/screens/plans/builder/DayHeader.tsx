@@ -57,7 +57,7 @@ export function DayHeader({ store }: { store: BuilderStore }): ReactNode {
     <Stack gap="xs">
       {several && (
         <Chips
-          filter
+          hideLabel
           label={t('day.shown')}
           options={days.map((other, value) => ({ value, label: dayTitle(other, value) }))}
           value={index}
@@ -66,7 +66,7 @@ export function DayHeader({ store }: { store: BuilderStore }): ReactNode {
       )}
       <ListRow
         title={name}
-        detail={joinFacts(minutes, t('day.rpe', { plannedRpe: day.plannedRpe }))}
+        detail={joinFacts(day.items.length > 0 && minutes, t('day.rpe', { plannedRpe: day.plannedRpe }))}
         trailing={<Icon name="options-outline" ink="brand" />}
         control={menu}
         onPress={() => setEditing(true)}

@@ -29,14 +29,14 @@ export function DayItem({ store, dayId, itemId }: Props): ReactNode {
   );
   if (!place) return null;
 
-  const { item, index, isLast, hasRoom, supersetLabel, joinedAbove } = place;
+  const { item, index, isLast, hasRoom, joinedAbove } = place;
   const { name } = item.exercise;
   const change = (changes: Partial<ItemDraft>): void => edits.change(itemId, changes);
 
   // Screen readers and keyboards reorder from the menu instead.
   const handle = (
     <Sortable.Handle>
-      <View testID="drag-handle" style={styles.handle}>
+      <View testID={`handle-${item.exercise.id}`} style={styles.handle}>
         <Icon name="reorder-two" size={22} />
       </View>
     </Sortable.Handle>
@@ -67,8 +67,7 @@ export function DayItem({ store, dayId, itemId }: Props): ReactNode {
   return (
     <>
       <ItemCard
-        item={item}
-        supersetLabel={supersetLabel}
+        place={place}
         severalWeeks={severalWeeks}
         handle={handle}
         menu={menu}

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Sortable, { type SortableGridProps, type SortableGridRenderItem } from 'react-native-sortables';
 import { useStore } from 'zustand';
@@ -11,6 +11,9 @@ import type { BuilderStore } from '../../../types/plans';
 import { haptics } from '../../../utils/haptics';
 import { ExercisePicker } from '../../exercises/ExercisePicker';
 import { DayItem } from './DayItem';
+
+/** Enough to fill a phone. A long day shows these at once, and its other rows a moment later. */
+const FIRST_ROWS = 8;
 
 interface Props {
   store: BuilderStore;
@@ -27,6 +30,7 @@ export function DayItems({ store, dayId, scrollRef }: Props): ReactNode {
     store,
     useShallow(({ draft }) => itemsOfDay(draft, dayId).map(({ id }) => id)),
   );
+  const drawn = useDeferredValue(MAX_ITEMS_PER_WORKOUT, FIRST_ROWS);
   const room = MAX_ITEMS_PER_WORKOUT - itemIds.length;
 
   const renderItem = useCallback<SortableGridRenderItem<string>>(
@@ -40,13 +44,15 @@ export function DayItems({ store, dayId, scrollRef }: Props): ReactNode {
         <EmptyState icon="barbell-outline" title={t('builder.empty')} text={t('builder.emptyHelp')} />
       ) : (
         <Sortable.Grid
-          data={itemIds}
+          data={itemIds.slice(0, drawn)}
           renderItem={renderItem}
           rowGap={spacing.sm}
           customHandle
           overDrag="vertical"
           activeItemScale={1.02}
+          // The handle does nothing else, so a drag starts at once, however fast the finger leaves.
           dragActivationDelay={0}
+          dragActivationFailOffset={Infinity}
           enableActiveItemSnap={false}
           itemsLayoutTransitionMode="reorder"
           scrollableRef={scrollRef}

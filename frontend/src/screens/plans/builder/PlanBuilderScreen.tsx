@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { field, fromPlanDraft, MAX_SETS_PER_WORKOUT } from '@fifthset/domain';
-import { Button, IconButton, Input, Notice, RecordView, Screen, useContentStyle } from '../../../components/ui';
+import { Button, Input, Notice, RecordView, Screen, useContentStyle } from '../../../components/ui';
 import { useBuilder } from '../../../hooks/plans/useBuilder';
 import { useDraftToOpen } from '../../../hooks/plans/useDraftToOpen';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -47,7 +47,9 @@ function BuilderContent({ store }: { store: BuilderStore }): ReactNode {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const dayId = useStore(store, ({ draft, dayIndex }) => draft.days[dayIndex]?.id);
 
-  useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [scrollRef, dayId]);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollRef, dayId]);
 
   return (
     <GestureHandlerRootView>
@@ -86,11 +88,7 @@ function Builder({ start }: { start: KeptDraft }): ReactNode {
       title={t(start.isNew ? 'builder.new' : 'actions.edit')}
       subtitle={unsaved && t('drafts.kept')}
       actions={
-        unsaved ? (
-          <IconButton icon="trash-outline" ink="secondary" label={t('drafts.discard')} onPress={discard} />
-        ) : (
-          paste
-        )
+        unsaved ? <Button variant="quietDanger" size="small" label={t('drafts.discard')} onPress={discard} /> : paste
       }
       scroll={false}
       footer={

@@ -77,7 +77,7 @@ export function WeeksSheet({ store, onClose }: { store: BuilderStore; onClose: (
           onPress={() => change({ weeks: weeks + 1 })}
         />
       </Row>
-      <ScrollView>
+      <ScrollView tabIndex={0}>
         <Stack gap="lg">
           {weeks > 1 ? (
             progression
