@@ -1,27 +1,9 @@
-import { StatusBar } from 'expo-status-bar';
-import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import type { ComponentType, ReactNode } from 'react';
 import { SetupNotice } from './src/components/account/SetupNotice';
-import { CrashBoundary } from './src/components/ui';
 import { ServicesContext } from './src/context/services';
-import { i18n } from './src/i18n';
 import { AccountGate } from './src/navigation/AccountGate';
-import { FeedbackProvider } from './src/navigation/FeedbackProvider';
+import { Root } from './src/navigation/Root';
 import { createServices, type Dependencies } from './src/services/createServices';
-
-function Shell({ children }: PropsWithChildren): ReactNode {
-  return (
-    <I18nextProvider i18n={i18n}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar style="light" />
-        <CrashBoundary>
-          <FeedbackProvider>{children}</FeedbackProvider>
-        </CrashBoundary>
-      </SafeAreaProvider>
-    </I18nextProvider>
-  );
-}
 
 /** The whole app, over whatever Firebase project, MediaStore and Notifier an entry point hands in. */
 export function createApp(dependencies: Dependencies): ComponentType {
@@ -29,11 +11,11 @@ export function createApp(dependencies: Dependencies): ComponentType {
 
   return function App(): ReactNode {
     return (
-      <Shell>
+      <Root>
         <ServicesContext value={services}>
           <AccountGate />
         </ServicesContext>
-      </Shell>
+      </Root>
     );
   };
 }
@@ -42,9 +24,9 @@ export function createApp(dependencies: Dependencies): ComponentType {
 export function createSetupNotice(missing: string[]): ComponentType {
   return function App(): ReactNode {
     return (
-      <Shell>
+      <Root>
         <SetupNotice missing={missing} />
-      </Shell>
+      </Root>
     );
   };
 }

@@ -1,0 +1,78 @@
+import { writeFile } from 'node:fs/promises';
+import { getFirestore } from 'firebase-admin/firestore';
+import { recordOf } from '@fifthset/backend/src/server/reader';
+import type { DemoClub } from '@fifthset/dev/demo/club';
+import { seedDemoClub } from '@fifthset/dev/demo/seed';
+import {
+  collections,
+  logFromTargets,
+  openWorkout,
+  pauseTabata,
+  runQuery,
+  startTabata,
+  type CollectionName,
+  type Query,
+} from '@fifthset/domain';
+import { openStores } from '@fifthset/frontend/src/store';
+import { accountStorage } from '@fifthset/frontend/src/store/scopedStorage';
+import { withoutTriggers } from '../emulator/emulators';
+import { openLocalServer } from '../emulator/localServer';
+import { memoryStorage } from '../emulator/memoryStorage';
+import { TEST_SITE } from '../emulator/testSite';
+import { TOUR_FILE, type Tour } from './tour';
+
+async function idsOf({ server, people, firstTeam, today }: DemoClub) {
+  const first = async <Name extends CollectionName>(name: Name, where: Query<Name>['where'] = []) =>
+    runQuery(await server.db.list(name, {}), { where })[0].id;
+  const hers = ['athleteId', '==', people.ana.id] as const;
+  const ours = ['teamIds', 'array-contains', firstTeam.id] as const;
+
+  return {
+    ...Object.fromEntries(Object.entries(people).map(([key, { id }]) => [key, id])),
+    team: firstTeam.id,
+    athlete: people.freya.id,
+    club: await first('clubs'),
+    post: await first('posts'),
+    plan: await first('plans', [['ownerId', '==', people.marta.id]]),
+    session: await first('sessions', [hers]),
+    openAssignment: await first('assignments', [hers, ['dueDate', '==', today]]),
+    doneAssignment: await first('assignments', [hers, ['status', '==', 'done']]),
+    pastEvent: await first('events', [ours, ['date', '<', today]]),
+    nextEvent: await first('events', [ours, ['date', '>', today]]),
+  };
+}
+
+async function storageMidWorkout({ server, people }: DemoClub, assignmentId: string) {
+  const storage = memoryStorage();
+  const stores = await openStores(accountStorage(storage, people.noor.id));
+  const { workout, planId } = await server.db.require('assignments', assignmentId);
+  const [template] = await server.db.list('tabataTemplates', {});
+
+  stores.liveWorkout.setState({
+    open: openWorkout(people.noor.id, { name: workout.name, planId, assignmentId: null }, Date.now()),
+    log: logFromTargets(workout.items, { maxesKg: { 'back-squat': 67.5 }, lastSets: {} }),
+  });
+  stores.tabataRun.setState({ run: pauseTabata(startTabata(template, 0), 15_000) });
+
+  const keys = await storage.getAllKeys();
+  return Object.fromEntries(await Promise.all(keys.map(async (key) => [key, await storage.getItem(key)])));
+}
+
+async function documentsOf({ server }: DemoClub) {
+  const firestore = getFirestore(server.backend.services.auth.app);
+  const found = (Object.keys(collections) as CollectionName[]).map(async (name) =>
+    (await firestore.collectionGroup(name).get()).docs.map((snapshot) => [snapshot.ref.path, recordOf(name, snapshot)]),
+  );
+  return Object.fromEntries((await Promise.all(found)).flat());
+}
+
+export async function prepareTour() {
+  const club = await withoutTriggers(TEST_SITE, () => seedDemoClub(openLocalServer(TEST_SITE), 'UTC'));
+  const ids = await idsOf(club);
+  const tour: Tour = {
+    ids,
+    storage: await storageMidWorkout(club, ids.openAssignment),
+    documents: await documentsOf(club),
+  };
+  await writeFile(TOUR_FILE, JSON.stringify(tour));
+}
