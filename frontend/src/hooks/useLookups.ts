@@ -68,7 +68,7 @@ export function useLookups<Name extends CollectionName>(
     queryKey: documentsKey(name, lookups ?? []),
     queryFn: skipToken,
     placeholderData: holdPrevious ? keepPreviousData : undefined,
-    ...(keep && { meta: { keep }, gcTime: Infinity }),
+    ...(keep && { gcTime: Infinity }),
   });
 
   useEffect(() => {

@@ -52,7 +52,8 @@ export async function openReadCache(
     queryClient,
     buster: FORMAT_VERSION,
     maxAge: Infinity,
-    dehydrateOptions: { shouldDehydrateQuery: ({ meta, state }) => meta?.keep === true && state.data !== undefined },
+    // A query takes the longest `gcTime` of its readers, so one reader that keeps it is enough.
+    dehydrateOptions: { shouldDehydrateQuery: ({ gcTime, state }) => gcTime === Infinity && state.data !== undefined },
     persister: createAsyncStoragePersister({
       key: KEY,
       throttleTime: 500,
