@@ -129,7 +129,7 @@ test('a join and a leave that overtake a slow assignment both hold', async () =>
   await assignInterrupted(server, coach, request(), async (write) => {
     await joinTeam(joiner, team);
     await ida.call('leaveTeam', { teamId: team.id });
-    await server.settle();
+    await Promise.all((await server.takeChanges()).filter(({ name }) => name === 'memberships').map(server.react));
     await write(1);
   });
   expect(await of(ida)).toEqual([]);

@@ -1,11 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   alignmentWith,
-  withBatchIndex,
+  chunks,
   withoutUndefined,
   type Assignment,
   type AssignmentBatch,
-  type BatchTerms,
   type Recipient,
 } from '@fifthset/domain';
 import type { Context } from '../../server/area';
@@ -14,7 +13,10 @@ import type { Reader } from '../../server/reader';
 import { candidateIds, readRecipients } from './recipients';
 import { restoreResults } from './status';
 
-interface Scope {
+/** Each carries a whole workout, so thousands in flight at once would outlast a commit's deadline. */
+const CREATED_AT_ONCE = 800;
+
+export interface Scope {
   batchId: string;
   /** Looks at one athlete only. */
   athleteId?: string;
@@ -67,7 +69,7 @@ export async function alignBatch(scope: Scope, context: Context): Promise<void> 
   const differing = held.filter((assignment) => !isDeepStrictEqual(withoutUndefined(wanted(assignment)), assignment));
   const surplus = differing.filter((assignment) => !wanted(assignment));
 
-  await db.createMissing('assignments', missing);
+  for (const some of chunks(missing, CREATED_AT_ONCE)) await db.createMissing('assignments', some);
   await inParallel(differing.filter(wanted), ({ id }) =>
     db.publish('assignments', id, { readAt, guard: 'alignedAt', fields: wanted }),
   );
@@ -78,17 +80,4 @@ export async function alignBatch(scope: Scope, context: Context): Promise<void> 
   if (scope.athleteId) await restoreResults(db, missing);
 
   if (!isDeepStrictEqual(await readSources(db, scope, held, now), sources)) await alignBatch(scope, context);
-}
-
-/** Changes a batch's terms, then its assignments. If the caller dies in between, the batch's trigger finishes. */
-export async function changeBatch(
-  scope: Scope,
-  context: Context,
-  change: (batch: AssignmentBatch, reader: Reader) => BatchTerms | Promise<BatchTerms>,
-): Promise<void> {
-  await context.db.transaction(async (tx) => {
-    const batch = await tx.require('assignmentBatches', scope.batchId);
-    tx.set('assignmentBatches', batch.id, withBatchIndex(await change(batch, tx)));
-  });
-  await alignBatch(scope, context);
 }

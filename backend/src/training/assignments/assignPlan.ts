@@ -16,8 +16,8 @@ import {
 } from '@fifthset/domain';
 import type { CallContext, Handler } from '../../server/area';
 import { dayInZone } from '../../server/zones';
-import { alignBatch } from './alignBatch';
 import { assignablePlan } from './assignablePlan';
+import { finishChange } from './changeBatch';
 import { candidateIds, readRecipients } from './recipients';
 
 /** A named athlete is reached through every team that she shares with the caller, so its co-coaches see her plan. */
@@ -50,7 +50,7 @@ async function audienceOf(target: AssignTarget, { access, db, now }: CallContext
 
 async function createBatch(
   identity: Pick<AssignmentBatch, 'id' | 'requestHash'>,
-  { planId, target, schedule }: ParsedCallInput<'assignPlan'>,
+  { requestId, planId, target, schedule }: ParsedCallInput<'assignPlan'>,
   context: CallContext,
 ): Promise<AssignmentBatch> {
   const { caller, db, now } = context;
@@ -74,6 +74,7 @@ async function createBatch(
     dayIds: weekPattern(plan, schedule),
     moves: {},
     withdrawals: [],
+    pendingChange: requestId,
   });
   const unfit = targetProblem(target, batch.firstAthleteIds.length, batchSlots(batch).length);
   if (unfit) throw new Refusal(unfit);
@@ -92,7 +93,7 @@ export const assignPlan: Handler<'assignPlan'> = async (request, context) => {
   const batch = stored ?? (await createBatch({ id, requestHash }, request, context));
   if (batch.requestHash !== requestHash) throw new Refusal('alreadyAssigned');
 
-  await alignBatch({ batchId: id }, context);
+  if (batch.pendingChange) await finishChange({ batchId: id }, batch.pendingChange, context);
   const athletes = batch.firstAthleteIds.length;
   return { batchId: id, athletes, assignments: athletes * batchSlots(batch).length };
 };

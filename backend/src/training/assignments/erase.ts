@@ -1,7 +1,8 @@
 import { batchWithoutUser } from '@fifthset/domain';
 import type { Eraser } from '../../server/area';
 import { inParallel } from '../../server/inParallel';
-import { alignBatch, changeBatch } from './alignBatch';
+import { alignBatch } from './alignBatch';
+import { changeBatch } from './changeBatch';
 
 /** What a coach assigned stays with the teams that outlive her, whose other coaches go on managing it. */
 export const erase: Eraser = async (userId, context) => {

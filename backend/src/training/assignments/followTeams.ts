@@ -2,7 +2,8 @@ import { addDays, unique, WAITING, type Membership } from '@fifthset/domain';
 import type { Reaction } from '../../server/area';
 import { inParallel } from '../../server/inParallel';
 import { dayInZone } from '../../server/zones';
-import { alignBatch, changeBatch } from './alignBatch';
+import { alignBatch } from './alignBatch';
+import { changeBatch } from './changeBatch';
 
 function isActiveAthlete(membership: Membership | null): boolean {
   return membership?.status === 'active' && membership.role === 'athlete';

@@ -1,8 +1,8 @@
 import type { Area } from '../../server/area';
 import { adjustAssignment } from './adjustAssignment';
-import { alignBatch } from './alignBatch';
 import { assignPlan } from './assignPlan';
 import { busyDays } from './busyDays';
+import { finishAbandonedChange } from './changeBatch';
 import { erase } from './erase';
 import { followMembership, followTeam } from './followTeams';
 import { markLapsed } from './markLapsed';
@@ -28,7 +28,7 @@ export const assignments = {
     withdrawPlan,
   },
   reactions: {
-    assignmentBatches: ({ id }, context) => alignBatch({ batchId: id }, context),
+    assignmentBatches: finishAbandonedChange,
     memberships: followMembership,
     sessions: followSession,
     teams: followTeam,

@@ -1,7 +1,7 @@
 import { dueOn, isTooFarOff, Refusal } from '@fifthset/domain';
 import type { Handler } from '../../server/area';
 import { dayInZone } from '../../server/zones';
-import { changeBatch } from './alignBatch';
+import { changeBatch } from './changeBatch';
 import { requireChangeable, requireWholeBatch } from './guards';
 
 /** A move for everyone goes into the batch, so late joiners get the new date. Others' own moves stay. */

@@ -1,7 +1,7 @@
 import { refitPattern, Refusal } from '@fifthset/domain';
 import type { Handler } from '../../server/area';
-import { changeBatch } from './alignBatch';
 import { assignablePlan } from './assignablePlan';
+import { changeBatch } from './changeBatch';
 import { requireWholeBatch } from './guards';
 
 /** Brings a batch up to its plan's latest edit. Past and finished workouts, and each athlete's adjustments, stay. */

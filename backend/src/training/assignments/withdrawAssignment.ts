@@ -1,5 +1,5 @@
 import type { Handler } from '../../server/area';
-import { changeBatch } from './alignBatch';
+import { changeBatch } from './changeBatch';
 import { requireChangeable, requireWholeBatch } from './guards';
 
 /** The batch remembers it. Were the assignment only deleted, the next retry or join would create it again. */

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { audienceBeyond, isBatchWithdrawn, isCoachOf, reachOf, Refusal, unique } from '@fifthset/domain';
 import type { Handler } from '../../server/area';
-import { changeBatch } from './alignBatch';
+import { changeBatch } from './changeBatch';
 import { readRecipients } from './recipients';
 
 /** Takes back what is still ahead, from one athlete or from all of the caller's teams. */

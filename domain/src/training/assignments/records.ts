@@ -91,6 +91,8 @@ export const assignmentBatchSchema = z.object({
   moves: z.record(field.id, field.day),
   /** Single workouts taken back from one athlete or, with no athlete, from everyone. */
   withdrawals: z.array(z.object({ slotId: field.id, athleteId: field.id.nullable() })),
+  /** Names the latest change to the above for as long as the assignments have not caught up with it. */
+  pendingChange: field.id.nullable(),
 
   // For rules and queries. `withBatchIndex` derives them from the fields above.
   teamIds: ids,
