@@ -12,7 +12,7 @@ export interface Block extends Roles {
   products: Product[];
 }
 
-function loneRole({ lead, open }: Product, token: Token, block: Block | undefined, counted: boolean): Roles | null {
+function loneRole({ lead, open }: Product, token: Token, block: Block | undefined, mayBeReps: boolean): Roles | null {
   if (is(token, 'load')) return { load: token };
   if (is(lead, 'plus')) return null;
   if (is(token, 'height')) return { height: token };
@@ -21,7 +21,7 @@ function loneRole({ lead, open }: Product, token: Token, block: Block | undefine
 
   if (open || (is(lead, 'times') && block?.amount)) return inRole('sets', token);
   const isList = token.values.length > 2 || (token.values.length === 2 && !isRange(token) && !!block?.load);
-  return counted || isList || is(lead, 'times') || (block?.sets && !block.amount) ? inRole('amount', token) : null;
+  return mayBeReps || isList || is(lead, 'times') || (block?.sets && !block.amount) ? inRole('amount', token) : null;
 }
 
 function isDumbbellPair({ lead, factors: [count, load, more] }: Product, block: Block): boolean {
@@ -38,9 +38,14 @@ function isLoneCountOfWeight([block, another]: readonly Block[]): boolean {
   return !another && !block?.sets && is(count, 'bare') && is(load, 'load');
 }
 
+/** The "60s" of "3x10 60s" does not: it may be a rest. */
+function standsAlone({ sets, amount, load, height, products }: Block): boolean {
+  return !!amount && (!!(sets ?? load ?? height) || !!products[0]?.lead?.text.startsWith('set '));
+}
+
 function problemBetween(blocks: readonly Block[]): LineFlag | null {
   const [first, ...others] = blocks;
-  const stray = blocks.find(({ sets, amount, load, height }) => !amount || !(sets ?? load ?? height));
+  const stray = blocks.find((block) => !standsAlone(block));
   if (stray) return flagOn('ambiguous', ...factorsOf([stray]));
 
   const counted = blocks.filter(({ sets }) => sets);
@@ -72,10 +77,11 @@ export function readBlocks(products: readonly Product[], inCircuit: boolean): Bl
     if (block && isDumbbellPair(product, block)) Object.assign(block, { load: second, pair: factors });
     else if (block?.amount && only?.kind === 'amount' && !second && is(lead, 'and')) block.also.push(only);
     else {
-      const counted = !block?.amount || !!block.load ? inCircuit || is(products[index + 1]?.lead, 'at') : false;
-      const roles = only && !second ? loneRole(product, only, block, counted) : rolesOf(factors);
+      const awaitsAmount = !block?.amount || !!block.load;
+      const mayBeReps = awaitsAmount && (inCircuit || is(products[index + 1]?.lead, 'at'));
+      const roles = only && !second ? loneRole(product, only, block, mayBeReps) : rolesOf(factors);
       if (!roles) return flagOn(second || only?.unit ? 'ambiguous' : 'noUnit', ...factors);
-      if (second && (product.open || (is(lead, 'at') && block))) return flagOn('ambiguous', ...factors);
+      if (second && (product.open || is(lead, 'times') || (is(lead, 'at') && block))) return flagOn('ambiguous', ...factors);
 
       if (block && Object.keys(roles).every((role) => !(role in block)))
         Object.assign(block, roles).products.push(product);

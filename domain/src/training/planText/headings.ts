@@ -9,14 +9,15 @@ import { DOSAGE, INSTRUCTION, MOVEMENT, NUMBER_WORDS } from './vocabulary';
 const GAP = '[ :.,|/)–—-]*';
 const WEEKDAY =
   "(?:(?:mon|tues|wednes|thurs|fri|satur|sun)days?(?![a-z'’])|(?:mon|tues?|wed|thu(?:rs?)?|fri|sat|sun(?! sal))\\b)";
+const DATE = '\\d{4}-\\d\\d-\\d\\d|\\d\\d?[./]\\d\\d?[./]\\d{4}';
 const FOCUS =
   '(?:(?:upper|lower|full|total)(?:[ -]body)?|push|pull|legs?|(?!every|each|per|a )[a-z]+(?= day))(?: day)?(?: [a-d1-7])?';
 
 const NUMBERED_DAY = new RegExp(
-  `^((?:day|session|workout|training)(?: ?#?\\d\\d?(?![x×\\d]|:\\d\\d| ?(?:[x×] ?\\d|min))| (?:[a-g]|${NUMBER_WORDS.join('|')})\\b))${GAP}`,
+  `^((?:day|session|workout|training)(?: ?#?\\d\\d?(?![x×\\d]|:\\d\\d|[./]\\d| ?(?:[x×] ?\\d|min))| (?:[a-g]|${NUMBER_WORDS.join('|')})\\b))${GAP}`,
   'i',
 );
-const NAMED_DAY = new RegExp(`^(${WEEKDAY}(?: ?(?:[/&+,]|and) ?${WEEKDAY})*)${GAP}`, 'i');
+const NAMED_DAY = new RegExp(`^(${WEEKDAY}(?: ?(?:[/&+,]|and) ?${WEEKDAY})*|${DATE})${GAP}`, 'i');
 const FOCUS_DAY = new RegExp(`^(${FOCUS})(?:$|: ?)`, 'i');
 const PLANNED = / ?\((?:(\d+) ?min(?:ute)?s?)?(?:, )?(?:rpe ?(\d+))?\):?$/i;
 const WEEK = new RegExp(`^(?:weeks?|wk) ?(\\d+)(?: ?(?:[–-]|to) ?(\\d+)(?! ?[x×\\d]))?${GAP}`, 'i');
@@ -44,10 +45,9 @@ const fitsWeeks = (weeks: number[]): boolean => weeks.every((week) => weekSchema
 const whole = (meaning: LineMeaning, valid: boolean, problem: FlagReason): Heading =>
   valid ? { meanings: [meaning], rest: '' } : { meanings: [], rest: '', problem };
 
-/** Words that neither prescribe anything nor name an exercise, so that nothing is lost if they only head a list. */
-export function isHarmless(text: string): boolean {
-  const words = text.replace(/\bweeks?\b/gi, '');
-  return !INSTRUCTION.test(words) && !MOVEMENT.test(words);
+/** Whether something would be lost if these words were taken for a mere heading. */
+export function instructs(text: string): boolean {
+  return INSTRUCTION.test(text.replace(/\bweeks?\b/gi, ''));
 }
 
 export function titled(name: string): Heading {
@@ -115,12 +115,13 @@ export function readDay(text: string, byFocus: boolean): Heading | null {
   );
   const inRange =
     field.minutes.nullable().safeParse(plannedMin).success && field.rating.nullable().safeParse(plannedRpe).success;
-  if (inRange && field.name.safeParse(name).success)
+  const saysMore = !isQuoted(after) && instructs(after);
+  if (inRange && !saysMore && field.name.safeParse(name).success)
     return { meanings: [{ kind: 'day', name, plannedMin, plannedRpe }], rest: '' };
   return {
     meanings: [{ kind: 'day', name: label.slice(0, field.NAME_LENGTH), plannedMin: null, plannedRpe: null }],
     rest: '',
-    problem: inRange ? 'tooLong' : 'outOfRange',
+    problem: saysMore ? 'noField' : inRange ? 'tooLong' : 'outOfRange',
   };
 }
 
@@ -133,7 +134,7 @@ export function readSection(text: string, emphasised: boolean): Heading | null {
     return rest && !readTokens(rest).some((token) => is(token, 'word'))
       ? null
       : { meanings: [{ kind: 'heading' }], rest };
-  return emphasised && isHarmless(text) && !DOSAGE.test(text) && !/\d/.test(text)
+  return emphasised && !instructs(text) && ![MOVEMENT, DOSAGE, /\d/].some((pattern) => pattern.test(text))
     ? { meanings: [{ kind: 'heading' }], rest }
     : null;
 }

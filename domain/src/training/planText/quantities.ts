@@ -29,12 +29,12 @@ export function readTokens(line: string): Token[] {
 
   for (const [index, token] of tokens.entries()) {
     const [before, run, link] = [joined.at(-3), joined.at(-2), joined.at(-1)];
-    const whole = run && link && { ...token, start: run.start, text: run.text + link.text + token.text };
-
-    if (whole && JOINERS.includes(link.text) && continues(before, run, token, tokens.slice(index + 1, index + 3))) {
+    
+    if (run && link && JOINERS.includes(link.text) && continues(before, run, token, tokens.slice(index + 1, index + 3))) {
       const joiner = line.slice(run.end, token.start);
-      joined.splice(-2, 2, { ...whole, joiner, values: [...run.values, ...token.values] });
-    } else if (whole && isBodyweight(run) && is(link, 'plus') && is(token, 'bare', 'load')) {
+      const text = run.text + link.text + token.text;
+      joined.splice(-2, 2, { ...token, start: run.start, text, joiner, values: [...run.values, ...token.values] });
+    } else if (run && isBodyweight(run) && is(link, 'plus') && is(token, 'bare', 'load')) {
       joined.splice(-2, 2, withUnit(token, token.unit ?? KILOGRAMS));
     } else joined.push(token);
   }
@@ -62,6 +62,7 @@ export function isRange({ values, joiner = '' }: Token): boolean {
 /** "1.250" is a thousand times apart for two readers. Over two sets, "40,50kg" and "30s/15s" say two things. */
 function hasTwoReadings({ text, values, joiner, unit }: Token, setCount: number): boolean {
   if (/\.\d{3}|^\d,\d{3}(?!,)/.test(text)) return true;
+  if (unit?.kind === 'load' && joiner === ',' && /,\d(?!\d)/.test(text)) return true;
   if (values.length !== 2 || setCount !== 2) return false;
   return joiner === ',' ? unit !== REPS : joiner === '/' && (unit?.field === 'seconds' || values[0] === values[1]);
 }

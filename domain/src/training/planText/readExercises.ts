@@ -39,6 +39,9 @@ function problemWithName(name: readonly Token[]): LineFlag | undefined {
       (isQuantity(token) && LIST_BREAKS.includes(name[index + 1]?.text ?? '')),
   );
   if (stray) return flagOn('noField', stray);
+  const movements = text.split(/[,/+&]| and /).filter((part) => MOVEMENT.test(part));
+  if (movements.length > 1 && !/clean|snatch|curl/i.test(text)) return flagOn('severalNames', ...name);
+
   const instruction = INSTRUCTION.exec(text);
   return instruction ? { reason: 'noField', quote: text.slice(instruction.index) } : undefined;
 }

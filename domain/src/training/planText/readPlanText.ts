@@ -1,4 +1,4 @@
-import { isHarmless, readDay, readGroup, readSection, readSetting, readWeek, titled, type Heading } from './headings';
+import { instructs, readDay, readGroup, readSection, readSetting, readWeek, titled, type Heading } from './headings';
 import { takeRest } from './modifiers';
 import { addCue, addExercises, addRest, leaveFinishedGroup, newOutline, startDay, type Outline } from './outline';
 import { readTokens } from './quantities';
@@ -6,11 +6,12 @@ import { readExercises } from './readExercises';
 import type { FlagReason, LineMeaning, PlanReading, ReadLine } from './reading';
 import { readRows, type Row } from './rows';
 import { is } from './tokens';
+import { MOVEMENT } from './vocabulary';
 
 export const MAX_PLAN_TEXT_KB = 100;
 
 const SUPERSET_LABEL = /^([a-t]\d\d?|\d\d?[a-h])(?:[.):] ?| [–—-] | )/i;
-const TITLE_WORDS = /plan|program|block|phase|cycle|season|strength|training|workout|gym|team|squad|\bu\d\d\b/i;
+const TITLE_WORDS = /plan\b|program|block(?! jump)|phase|cycle|season|strength|training|workout|gym|team|squad|\bu\d\d\b/i;
 const SMALL_TALK = /^(?:hi|hey|hello|dear|good|thanks?)\b|[?!]$/i;
 
 type Reading = Pick<ReadLine, 'meanings' | 'flag'>;
@@ -129,8 +130,9 @@ function isTitle(row: Row, next: Row | undefined, aboveTable: boolean): boolean 
   if (tokens.some((token) => is(token, 'times', 'rest') || (token.unit && !token.text.includes(':')))) return false;
 
   const standsApart = aboveTable || row.emphasised || next.afterBlank || readDay(next.content, false) !== null;
-  if (TITLE_WORDS.test(content)) return isHarmless(content) || (standsApart && tokens.length <= 8);
-  return standsApart && isHarmless(content);
+  const readsLikeOne = TITLE_WORDS.test(content);
+  // "Squat programme" is a title, but "Back squat" is an exercise that lacks its sets.
+  return !instructs(content) && (MOVEMENT.test(content) ? standsApart && readsLikeOne : standsApart || readsLikeOne);
 }
 
 /** A group's heading with nothing under it, such as a closing "3 rounds", may be meant for the lines above. */

@@ -6,7 +6,7 @@ import { readProducts } from './products';
 import { isBodyweight, isRange, lacksUnit, valuesPerSet } from './quantities';
 import { isFlag, type LineFlag, type ReadSet } from './reading';
 import { flagOn, is, textOf, type Token } from './tokens';
-import { NOT_COUNTED, REPS } from './vocabulary';
+import { ASSISTED, HIGH_REP, NOT_COUNTED, REPS } from './vocabulary';
 
 /** What the rest of the text says about how to read a line. */
 export interface Surroundings {
@@ -31,6 +31,13 @@ function looksLikeColumns({ values }: Token, counted: boolean): boolean {
 
   const even = unique(steps.map(({ from, to }) => Math.abs(to - from))).length === 1;
   return !counted && first <= 6 && values.some((value) => value > first) && !even;
+}
+
+/** Many write "5x100" for five reps at 100 kg. */
+function mayBeRepsByWeight({ sets, amount, load }: Block, name: string): boolean {
+  if (!sets || !amount || load || !lacksUnit(sets) || !lacksUnit(amount) || HIGH_REP.test(name)) return false;
+  const [count, reps] = [Number(sets.values[0]), Number(amount.values[0])];
+  return reps > 30 || count * reps > 120;
 }
 
 function hasDoubtfulUnit({ text, values: [value = 0] }: Token, counted: boolean, name: string): boolean {
@@ -77,6 +84,8 @@ function loadPerSet({ load, amount, pair }: Block, setCount: number, usesPounds:
   return fieldPerSet(load, setCount, pair ? 2 : 1);
 }
 
+const isAdded = ({ products }: Block): boolean => products.some(({ lead }) => is(lead, 'plus'));
+
 interface Outcome {
   sets: ReadSet[];
   flag?: LineFlag;
@@ -88,7 +97,7 @@ function setsOf(block: Block, name: string, { rounds, usesPounds }: Surroundings
   if (sets && sets.values.length > 1) return { sets: [], flag: flagOn(isRange(sets) ? 'range' : 'ambiguous', sets) };
 
   const stated = sets?.values[0] ?? rounds;
-  if (rounds && stated !== rounds) return { sets: [], flag: flagOn('ambiguous', ...written) };
+  if ((rounds && stated !== rounds) || (!NOT_COUNTED.test(name) && mayBeRepsByWeight(block, name))) return { sets: [], flag: flagOn('ambiguous', ...written) };
   if (stated === null && (!amount || isRange(amount))) return { sets: [], flag: flagOn('noSets', ...written) };
 
   const setCount =
@@ -101,7 +110,8 @@ function setsOf(block: Block, name: string, { rounds, usesPounds }: Surroundings
   const repeatsField = unique([amount, ...extras].map((token) => token?.unit?.field)).length <= extras.length;
   const parts = [
     amount ? amountPerSet(amount, setCount, stated !== null, name) : flagOn('noAmount', ...written),
-    loadPerSet(block, setCount, usesPounds),
+    
+    load?.unit && ASSISTED.test(name) && !isAdded(block) ? flagOn('noField', load) : loadPerSet(block, setCount, usesPounds),
     ...extras.map((token) => (repeatsField ? flagOn('ambiguous', token) : fieldPerSet(token, setCount))),
   ];
   return {

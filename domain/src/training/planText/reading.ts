@@ -5,6 +5,7 @@ export type FlagReason =
   | 'tooLong'
   | 'noSets'
   | 'noName'
+  | 'severalNames'
   | 'noAmount'
   | 'noUnit'
   | 'noField'

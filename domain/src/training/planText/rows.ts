@@ -2,8 +2,8 @@ import { readDay, readGroup, readSetting, readWeek } from './headings';
 import { takeRest } from './modifiers';
 import { readTokens } from './quantities';
 import type { ReadLine } from './reading';
-import { endsInsideCell, readHeader, readTableRow, type Table, type TableRow } from './tables';
-import { tidyLine, type TidyLine } from './tidy';
+import { endsInsideCell, readHeader, readTableRow, withoutEmptyCells, type Table, type TableRow } from './tables';
+import { isVerbatim, tidyLine, type TidyLine } from './tidy';
 import { isQuantity, isWord } from './tokens';
 
 /** One statement of the text: a line, a table's row, or an exercise whose sets follow on lines of their own. */
@@ -45,18 +45,15 @@ function readContent(text: string, table: Table | null, usesPounds: boolean): Ti
   if (text.length > LONGEST_ROW) return { ...plain, flag: { reason: 'tooLong', quote: '' } };
 
   const cells = table && readTableRow(text, table, usesPounds);
-  // A title or heading in a spreadsheet brings its row's empty cells along.
+  
   const tidy = cells
     ? { ...plain, ...cells }
-    : tidyLine(/^\s*(?:cue|plan):/i.test(text) && !table ? text : withoutEmptyCells(text));
-  const struck = STRUCK_OUT.test(text) && !/^(?:cue:|plan:|")/i.test(tidy.content);
+    : tidyLine(withoutEmptyCells(text));
+  const struck = STRUCK_OUT.test(text) && !isVerbatim(tidy.content);
   return struck ? { ...plain, flag: { reason: 'struckOut', quote: text.trim() } } : tidy;
 }
 
-function withoutEmptyCells(text: string): string {
-  const filled = text.split(/[\t,;|]/).filter((cell) => !SAYS_NOTHING.test(cell));
-  return filled.length === 1 ? String(filled[0]).replace(/^"([^"]+)"$/, '$1') : text;
-}
+
 
 /** Sets with no name, under a line that may have one. */
 function continuesAbove(above: Row, row: Row): boolean {
@@ -65,7 +62,8 @@ function continuesAbove(above: Row, row: Row): boolean {
     return false;
 
   const tokens = readTokens(row.content);
-  if (tokens.some(isWord) || !takeRest(tokens).left.some(isQuantity) || readGroup(row.content)) return false;
+  if (tokens.some(isWord) || !takeRest(tokens).left.some(isQuantity) || readGroup(row.content) || readDay(row.content, false)) return false;
+  if (above.lastLine > above.line && !above.content.includes('Cue:')) return true;
 
   const heading =
     readSetting(above.content) ?? readWeek(above.content) ?? readDay(above.content, false) ?? readGroup(above.content);
@@ -82,7 +80,7 @@ export function readRows(text: string, usesPounds: boolean): Row[] {
     const written = lines.slice(start, start + length).join('\n');
     if (SAYS_NOTHING.test(written)) continue;
 
-    const header: Table | null = written.length > LONGEST_ROW ? null : readHeader(written);
+    const header: Table | null = written.length > LONGEST_ROW || isVerbatim(written) ? null : readHeader(written);
     table = header ?? table;
     const above = rows.at(-1);
     const row: Row = {

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { readTokens } from './quantities';
 import type { LineFlag } from './reading';
-import { tidyLine, withoutDecoration } from './tidy';
+import { isVerbatim, tidyLine, withoutDecoration } from './tidy';
 import { is } from './tokens';
 
 const HEADERS = {
@@ -55,6 +55,13 @@ function splitCells(line: string, delimiter: string): string[] {
   );
 }
 
+/** A title or a heading in a spreadsheet brings the empty cells of its row along. */
+export function withoutEmptyCells(line: string): string {
+  const delimiter = (isVerbatim(line) ? /([\t;,|])\1 *$/ : /^ *([\t;,|])|([\t;,|])(?:"")? *$/).exec(line)?.slice(1).join('');
+  const [only, another] = delimiter ? splitCells(line, delimiter).filter(Boolean) : [];
+  return only && !another ? only : line.replace(/^"([^"]+)"$/, '$1');
+}
+
 function readColumn(cell: string): Column {
   const title = withoutDecoration(cell.replace(/_/g, ' '));
   const words = title.toLowerCase();
@@ -102,7 +109,7 @@ export interface TableRow {
 
 function withColumnUnit(cell: Cell | undefined, fallback = ''): string {
   if (!cell) return '';
-  return /^[\d.,/ –-]*\d$|\+ ?[\d.,]+$/.test(cell.text) ? `${cell.text} ${cell.unit || fallback}`.trim() : cell.text;
+  return /^(?:2 ?[x×])?[\d.,/ –-]*\d$|\+ ?[\d.,]+$/.test(cell.text) ? `${cell.text} ${cell.unit || fallback}`.trim() : cell.text;
 }
 
 function loadPhrase(cell: Cell | undefined, usesPounds: boolean): string {
@@ -112,7 +119,9 @@ function loadPhrase(cell: Cell | undefined, usesPounds: boolean): string {
   const share = /^0[.,]\d+$|^1(?:[.,]0+)?$/.test(cell.text) ? Number(cell.text.replace(',', '.')) : null;
   if (share && cell.unit === '%') return `@ ${(share * 100).toFixed(1)}%`;
   const certain = cell.role === 'load' && !usesPounds && (share ?? 1) === 1;
-  const text = withColumnUnit(cell, certain ? 'kg' : '').replace(/^@ ?/, '');
+  // A cell that is one number holds a decimal, never two sets' weights.
+  const written = cell.text.replace(/^[@+] ?/, '').replace(/^(\d+),(\d\d?)(?=$| ?[a-z%])/i, '$1.$2');
+  const text = withColumnUnit({ ...cell, text: written }, certain ? 'kg' : '');
   return cell.role === 'load' ? `@ ${text}` : text;
 }
 
@@ -154,6 +163,13 @@ function problemWithCell({ role, title, text, unit }: Cell): LineFlag | undefine
     : undefined;
 }
 
+/** An empty Sets cell may be merged with the one above it, so it does not mean one set. */
+function missingSets(cells: readonly Cell[], columns: readonly Column[]): LineFlag | undefined {
+  const isSets = ({ role }: Column): boolean => role === 'sets';
+  const reps = cells.find(({ role, text }) => role === 'reps' && /^\d+(?: ?s|[.,]0+)?$/.test(text));
+  return reps && columns.some(isSets) && !cells.some(isSets) ? { reason: 'noSets', quote: reps.text } : undefined;
+}
+
 /** Null for a line that is no row of the table, such as a heading between its rows. */
 export function readTableRow(line: string, { delimiter, columns }: Table, usesPounds: boolean): TableRow | null {
   const texts = splitCells(line, delimiter);
@@ -176,7 +192,7 @@ export function readTableRow(line: string, { delimiter, columns }: Table, usesPo
   const hasGaps = delimiter === SPACES && texts.length < columns.length && columns[texts.length - 1]?.role !== 'reps';
   if (overflows || hasGaps) return { content: '', flag: { reason: 'cellCount', quote: line.trim() } };
 
-  const flag = cells.map(problemWithCell).find(Boolean);
+  const flag = cells.map(problemWithCell).find(Boolean) ?? missingSets(cells, columns);
   return {
     content: writeRow(
       cells.filter((cell) => !problemWithCell(cell)),

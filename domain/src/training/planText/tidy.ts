@@ -7,7 +7,7 @@ const TIME = '\\d{1,2}:\\d\\d(?::\\d\\d)?(?: ?[ap]\\.?m\\.?)?';
 const SENDER = new RegExp(`^(?:\\[(?:${DATE},? ${TIME}|${TIME},? ${DATE})\\]|${DATE},? ${TIME} -) [^:]{1,40}: ?`, 'i');
 const BULLET = /^(?:(?:[-–—•◦▪‣·>]+|[*+o](?= )|\[[ x]?\]) ?)+/;
 const LIST_NUMBER = new RegExp(
-  `^(?:\\(?\\d\\d?[.)](?!\\d)\\)?|\\d\\d? ?[:–-](?= ${LETTER})|#\\d\\d?[.:]?|\\(?[a-hA-H][.)](?= )) ?`,
+  `^(?:\\(?\\d\\d?[.)](?!\\d)\\)?|\\d\\d? ?[:–-](?= ${LETTER})|(?:#|[Ee]xercise )\\d\\d?[.:)]?(?= )|\\(?[a-hA-H][.):](?= )) ?`,
 );
 
 /** Emoji, ticks, direction marks, and the signs for bold and italic. A star between numbers is a times sign. */
@@ -28,6 +28,11 @@ export function withoutDecoration(text: string): string {
     .trim();
 }
 
+/** A plan's name and a cue are the coach's own words, whatever they look like. */
+export function isVerbatim(line: string): boolean {
+  return /^\s*(?:plan|cue):/i.test(line);
+}
+
 export interface TidyLine {
   content: string;
   /** It is set as a heading: with "#", in bold, or before a colon. */
@@ -42,8 +47,7 @@ export function tidyLine(line: string): TidyLine {
     .replace(/[\s\u200E]+/g, ' ')
     .trim()
     .replace(SENDER, '');
-  // The coach's own words are kept as they are.
-  if (/^(?:plan|cue):/i.test(spaced)) return { content: spaced, emphasised: false, listed: false };
+  if (isVerbatim(spaced)) return { content: spaced, emphasised: false, listed: false };
 
   const plain = withoutDecoration(
     spaced

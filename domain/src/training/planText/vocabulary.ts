@@ -32,6 +32,7 @@ export const UNITS: readonly Unit[] = [
   },
   { pattern: `seconds?|secs?|s|(?<! )(?:"|'')`, kind: 'amount', field: 'seconds' },
   { pattern: "minutes?|mins?|(?<! )'", kind: 'amount', field: 'seconds', factor: 60 },
+  { pattern: 'hours?|hrs?', kind: 'amount', field: 'seconds', factor: 3600 },
   { pattern: 'metres?|meters?|m', kind: 'amount', field: 'metres' },
   { pattern: 'km', kind: 'amount', field: 'metres', factor: 1000 },
   { pattern: 'yards?|yds?', kind: 'amount', field: 'metres', factor: 0.9144, imperial: true },
@@ -48,7 +49,7 @@ export const INSTRUCTION = anyOf(
   'amrap|e\\d?mom|rpe|rir|\\d ?rm|failure|superset|circuit|ramp(?:ing)?|(?:work|build)(?:ing)? (?:up|to)',
   '(?:last|first|top|drop|final|warm[- ]?up) ?sets?|back[- ]?offs?|sets|reps|rounds|weeks?|wk|every|repeat|total',
   'or|if|until|up to|at least|about|approx|optional|instead|except|not|don.t',
-  'do|is|are|you|your|we|please|today|tomorrow|before|after|everything|all exercises',
+  'do|is|are|you|your|we|please|today|tomorrow|before|after|everything|all exercises|(?<= )(?:in|by|for)$',
 );
 
 /** Words that may change how much is done. A remark that has one is not a mere cue. */
@@ -68,6 +69,12 @@ export const MOVEMENT = anyOf(
 /** Exercises that are timed or paced out, where a bare "3x30" is unlikely to mean reps. */
 export const NOT_COUNTED = /(?:plank|hold|wall ?sit|hang|carry|carries|sprint|run|jog)s?$/i;
 
+/** Exercises that are done by the dozen, where "5x60" is not reps × kilograms. */
+export const HIGH_REP = /(?:push|press|sit)[- ]?up|skip|rope|jump|jack|hop|pogo|crunch|climber|calf|twist|tap|kick|ball|pass/i;
+
 /** Exercises in which "20kg each side" is about the body's sides and not about the bar's. */
 export const ONE_SIDED =
   /lunge|split|single|\bone\b|\b1[- ]|\bs[la]\b|step|side|pallof|rotat|suitcase|(?:db|bell) row/i;
+
+/** Exercises whose weight is taken off, which a plan can't say. */
+export const ASSISTED = /assisted/i;

@@ -8,6 +8,8 @@ import { MOST_BARE_SETS } from './products';
 import { readPlanText } from './readPlanText';
 import { LONGEST_DOUBTFUL_METRES } from './readSets';
 
+import { ASSISTED } from './vocabulary';
+
 const STEP_UNITS = { kg: 'kg', percent: '%', reps: ' reps', seconds: 's' } as const;
 
 const oneLine = (text: string): string => text.replace(/\s+/g, ' ');
@@ -35,7 +37,7 @@ function writeSets({ sets, exercise }: PlanItem, explicit: boolean): string {
   const runs: { count: number; target: string }[] = [];
 
   for (const set of sets) {
-    const target = writeAmounts(set, explicit) + (goesWithoutSaying ? '' : ` @ ${writeLoad(set)}`);
+    const target = writeAmounts(set, explicit) + (goesWithoutSaying ? '' : ` ${ASSISTED.test(exercise.name) ? '+' : '@'} ${writeLoad(set)}`);
     const last = runs.at(-1);
     if (last?.target === target) last.count++;
     else runs.push({ count: 1, target });
