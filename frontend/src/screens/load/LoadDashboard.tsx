@@ -42,7 +42,7 @@ export function LoadDashboard({
             </WorkloadCard>
             <AthleteLinks athleteId={athleteId} />
             {daysLeft !== null && <LoadCharts athleteId={athleteId} today={today} />}
-            <WellnessTrendsSection athleteId={athleteId} />
+            <WellnessTrendsSection athleteId={athleteId} today={today} />
           </>
         );
       }}

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BODY_REGIONS, painBriefSchema, recentPainOf, type BodyRegion, type BodySide } from '@fifthset/domain';
+import { athleteToday, BODY_REGIONS, localDay, MINUTE_MS, painBriefSchema, recentPainOf, type BodyRegion, type BodySide } from '@fifthset/domain';
 import { Button, ListRow, QueryList, RowGroup, Screen, Section, Segmented, Text } from '../../components/ui';
 import { BodyMap } from '../../components/wellness/BodyMap';
 import { PainEntryCard } from '../../components/wellness/PainEntryCard';
 import { regionName } from '../../components/wellness/painWords';
 import { useSignedInUser } from '../../context/user';
 import { useDocument } from '../../hooks/useDocuments';
-import { useToday } from '../../hooks/useNow';
+import { useNow } from '../../hooks/useNow';
 import { usePainHistory, type PainSubject } from '../../hooks/wellness/usePain';
 import type { ScreenProps } from '../../types/routes';
 import { PainSheet } from './PainSheet';
@@ -15,11 +15,12 @@ import { PainSheet } from './PainSheet';
 export function PainReportScreen({ route }: ScreenProps<'PainReport'>): ReactNode {
   const { t } = useTranslation('wellness');
   const user = useSignedInUser();
-  const today = useToday();
   const athleteId = route.params?.athleteId ?? user.id;
   const isOwn = athleteId === user.id;
   const history = usePainHistory(athleteId);
-  const athlete = useDocument('loadSummaries', isOwn ? null : athleteId);
+  const athlete = useDocument('loadSummaries', isOwn ? null : athleteId).data;
+  const now = useNow(MINUTE_MS);
+  const today = athlete ? athleteToday(athlete, now) : localDay(now);
 
   const [side, setSide] = useState<BodySide>('front');
   const [asList, setAsList] = useState(false);
@@ -60,7 +61,7 @@ export function PainReportScreen({ route }: ScreenProps<'PainReport'>): ReactNod
   return (
     <Screen
       title={t('pain.title')}
-      subtitle={isOwn ? t('pain.help') : athlete.data?.name}
+      subtitle={isOwn ? t('pain.help') : athlete?.name}
       scroll={false}
       actions={
         isOwn && (

@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { recentPainOf } from '@fifthset/domain';
+import { recentPainOf, type Day } from '@fifthset/domain';
 import { IconTile, ListRow, QueryView, RowGroup } from '../../components/ui';
 import { ChartCard } from '../../components/ui/charts/ChartCard';
 import { describePlaces, painTone } from '../../components/wellness/painWords';
 import { WellnessChart } from '../../components/wellness/WellnessChart';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useToday } from '../../hooks/useNow';
 import { useRecentCheckIns } from '../../hooks/wellness/useCheckIns';
 import { usePainHistory } from '../../hooks/wellness/usePain';
 
-export function WellnessTrendsSection({ athleteId }: { athleteId: string }): ReactNode {
+export function WellnessTrendsSection({ athleteId, today }: { athleteId: string; today: Day }): ReactNode {
   const { t } = useTranslation('wellness');
   const navigation = useAppNavigation();
-  const today = useToday();
   const checkIns = useRecentCheckIns(athleteId, today);
   const { data: history } = usePainHistory(athleteId);
   const pain = recentPainOf(history ?? [], today);
