@@ -63,6 +63,7 @@ export const DOSAGE = anyOf(
 /** Words that name an exercise, which must never pass as a title, a heading or a cue. */
 export const MOVEMENT = anyOf(
   '(?:squat|deadlift|rdl|bench|press|row|curl|lunge|clean|snatch|jerk|thrust|swing|raise|dip|plank|carry|crunch)(?:e?s)?',
+  '(?:wall sit|dead bug|pull-?down|face pull|sprint|countermovement jump|approach jump)s?',
   '(?:burpee|bridge|throw|slam|hop|bound|shuttle|(?:box|depth|broad|block) jump|(?:push|pull|chin|sit|step)[- ]?up)s?',
 );
 

@@ -4,7 +4,7 @@ import type { Day, PainEntry } from '@fifthset/domain';
 import { formatRelativeDay } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
 import { Badge, Card, Row, Stack, Text } from '../ui';
-import { painTone, regionName } from './painWords';
+import { painTone, placeName } from './painWords';
 
 export function PainEntryCard({
   entry,
@@ -16,15 +16,15 @@ export function PainEntryCard({
   onPress?: () => void;
 }): ReactNode {
   const { t } = useTranslation('wellness');
-  const { region, side, kind, intensity, date, note } = entry;
+  const { kind, intensity, date, note } = entry;
 
   return (
     <Card onPress={onPress}>
       <Row top>
         <Stack gap="none" grow>
-          <Text variant="strong">{regionName(region)}</Text>
+          <Text variant="strong">{placeName(entry)}</Text>
           <Text variant="small" ink="secondary">
-            {joinFacts(formatRelativeDay(date, today), t(`pain.sides.${side}`), t(`pain.kinds.${kind}`))}
+            {joinFacts(formatRelativeDay(date, today), t(`pain.kinds.${kind}`))}
           </Text>
         </Stack>
         <Badge label={t('outOfTen', { value: intensity })} tone={painTone(intensity)} />

@@ -1,4 +1,4 @@
-import { isBodyRegion, isSeverePain, type PainBrief } from '@fifthset/domain';
+import { BODY_REGIONS, isBodyRegion, isSeverePain, type PainBrief } from '@fifthset/domain';
 import { i18n } from '../../i18n';
 import { joinFacts } from '../../utils/text';
 
@@ -9,6 +9,12 @@ const t = i18n.getFixedT(null, 'wellness');
 /** Rules accept any short text as a region, so one from a newer release still gets a name. */
 export function regionName(region: string): string {
   return t(isBodyRegion(region) ? `regions.${region}` : 'regions.other');
+}
+
+/** `Left knee, back`. The side is named only for a region that has both. */
+export function placeName({ region, side }: Pick<PainBrief, 'region' | 'side'>): string {
+  const hasBoth = Object.values<readonly string[]>(BODY_REGIONS).every((regions) => regions.includes(region));
+  return hasBoth ? t(`pain.places.${side}`, { region: regionName(region) }) : regionName(region);
 }
 
 /** `Left knee 7/10 · Lower back 3/10 · 2 more`. */

@@ -68,8 +68,8 @@ export function PastePreview({
     <Stack gap="sm">
       <Figures
         figures={[
-          { value: formatNumber(content.items.length), caption: t('figures.exercises') },
-          { value: formatNumber(content.days.length), caption: t('figures.days') },
+          { value: formatNumber(content.items.length), caption: t('figures.exercises', { count: content.items.length }) },
+          { value: formatNumber(content.days.length), caption: t('figures.days', { count: content.days.length }) },
           {
             value: formatNumber(flagged.length),
             caption: t('figures.flagged'),

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { painAnswersSchema, type PainEntry } from '@fifthset/domain';
 import { Button, Chips, Field, Input, Sheet, SubmitButton } from '../../components/ui';
-import { regionName } from '../../components/wellness/painWords';
+import { placeName } from '../../components/wellness/painWords';
 import { RatingSlider } from '../../components/wellness/RatingSlider';
 import { useAppForm } from '../../hooks/useAppForm';
 import { usePainActions, type PainSubject } from '../../hooks/wellness/usePain';
-import { joinFacts } from '../../utils/text';
+
 
 export function PainSheet({ subject, onClose }: { subject: PainSubject; onClose: () => void }): ReactNode {
   const { t } = useTranslation(['wellness', 'common']);
@@ -25,7 +25,7 @@ export function PainSheet({ subject, onClose }: { subject: PainSubject; onClose:
 
   return (
     <Sheet
-      title={joinFacts(regionName(subject.region), t(`pain.sides.${subject.side}`))}
+      title={placeName(subject)}
       onClose={onClose}
       footer={<SubmitButton form={form} label={t('common:save')} />}
     >
