@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { button, figure, input, text } from './steps';
+import { button, figure, input, tab, text } from './steps';
 
 const MESSAGE = `Autumn block
 Squat 3x5 @ 65-75%
@@ -10,7 +10,8 @@ Good luck!`;
 test('a pasted plan is checked, corrected, matched to the library and saved', async ({ server, openPhone }) => {
   const coach = await server.signUp('Ana Costa', { role: 'coach' });
   const page = await openPhone(coach);
-  await page.goto('/paste-plan');
+  await tab(page, 'Training').click();
+  await button(page, 'Paste plan').click();
 
   await input(page, 'Plan text').fill('x'.repeat(110_000));
   await expect(text(page, /more than 100 KB/)).toBeVisible();
@@ -26,7 +27,7 @@ test('a pasted plan is checked, corrected, matched to the library and saved', as
   await button(page, 'Use Back squat').click();
   await button(page, 'Open in builder').click();
   await button(page, 'Leave out').click();
-  await button(page, /^Save/).click();
+  await button(page, 'Save plan').click();
 
   const own = { where: [['ownerId', '==', coach.id]] } as const;
   await expect.poll(() => server.db.list('plans', own)).toHaveLength(1);

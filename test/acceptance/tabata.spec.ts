@@ -1,10 +1,13 @@
 import { expect, test } from './fixtures';
 import { button, figure, input, tab } from './steps';
 
-test('check 11: a 4:00 template runs through its phases to the end, across a pause and a restart', async ({ server, openPhone }) => {
+test('check 11: a 4:00 template runs through its phases to the end, across a pause and a restart', async ({
+  server,
+  openPhone,
+}) => {
   const page = await openPhone(await server.signUp('Ida Berg'));
   await tab(page, 'Training').click();
-  await button(page, /Tabata/).click();
+  await button(page, 'Tabata').click();
   await button(page, 'New template').click();
   await input(page, 'Name').fill('Finisher');
   await input(page, 'Sets').fill('2');

@@ -42,7 +42,10 @@ test('check 09: saving again with sleep 4 leaves one entry for today', async ({ 
 });
 
 test('check 12: a check-in and pain logged in airplane mode reach the coach', async ({ server, openPhone }) => {
-  const [coach, athlete] = await Promise.all([server.signUp('Ana Costa', { role: 'coach', timeZone }), server.signUp('Ida Berg', { timeZone })]);
+  const [coach, athlete] = await Promise.all([
+    server.signUp('Ana Costa', { role: 'coach', timeZone }),
+    server.signUp('Ida Berg', { timeZone }),
+  ]);
   await createTeam(coach, 'Harbour U20', [athlete]);
   const [page, coachPage] = await Promise.all([openPhone(athlete, PHONE), openPhone(coach, PHONE)]);
 

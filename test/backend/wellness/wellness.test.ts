@@ -10,12 +10,18 @@ server.now = () => Date.parse('2027-08-09T20:00:00Z');
 
 function checkIn({ id: athleteId, save }: Person, date: string, sleep: number) {
   const ratings = { recovery: 7, performance: 6, emotional: 8, sleep };
-  return save({ collection: 'wellness', record: { id: checkInId(athleteId, date), athleteId, date, ...ratings, note: 'Exams' } });
+  return save({
+    collection: 'wellness',
+    record: { id: checkInId(athleteId, date), athleteId, date, ...ratings, note: 'Exams' },
+  });
 }
 
 async function reportPain({ id: athleteId, save }: Person, date: string, region: string, intensity: number) {
   const id = newOwnedId(athleteId);
-  await save({ collection: 'painEntries', record: { id, athleteId, date, region, side: 'front', intensity, kind: 'dull', note: 'On landing' } });
+  await save({
+    collection: 'painEntries',
+    record: { id, athleteId, date, region, side: 'front', intensity, kind: 'dull', note: 'On landing' },
+  });
   return id;
 }
 
@@ -24,13 +30,23 @@ const summaryOf = ({ id }: Person) => server.db.get('loadSummaries', id);
 test('the board has the latest check-in without its note, however late or often the changes arrive', async () => {
   const ida = await server.signUp('Ida');
   const changes = [];
-  for (const [date, sleep] of [['2027-08-09', 8], ['2027-08-09', 4], ['2027-08-07', 9]] as const) {
+  for (const [date, sleep] of [
+    ['2027-08-09', 8],
+    ['2027-08-09', 4],
+    ['2027-08-07', 9],
+  ] as const) {
     await checkIn(ida, date, sleep);
     changes.push(...(await server.takeChanges()));
   }
   await Promise.all([...changes, ...changes].reverse().map(server.react));
 
-  expect((await server.db.pick('loadSummaries', ['checkIn'], {}))[0]?.checkIn).toEqual({ date: '2027-08-09', recovery: 7, performance: 6, emotional: 8, sleep: 4 });
+  expect((await server.db.pick('loadSummaries', ['checkIn'], {}))[0]?.checkIn).toEqual({
+    date: '2027-08-09',
+    recovery: 7,
+    performance: 6,
+    emotional: 8,
+    sleep: 4,
+  });
 });
 
 test('recent pain is each place’s latest report of the athlete’s last seven days, worst first', async () => {
@@ -52,7 +68,8 @@ test('recent pain is each place’s latest report of the athlete’s last seven 
 test('erasing removes only that user’s entries, and a late change brings no summary back', async () => {
   const [gone, other] = await Promise.all([server.signUp('Gone'), server.signUp('Other')]);
   await server.settle();
-  for (const person of [gone, other]) await Promise.all([checkIn(person, '2027-08-09', 5), reportPain(person, '2027-08-09', 'head', 2)]);
+  for (const person of [gone, other])
+    await Promise.all([checkIn(person, '2027-08-09', 5), reportPain(person, '2027-08-09', 'head', 2)]);
 
   await server.db.write((writer) => writer.delete('loadSummaries', gone.id));
   const late = await server.takeChanges();

@@ -181,7 +181,7 @@ describe('a line that can’t be held exactly is flagged and kept', () => {
     ['Pull-up 3x5 -20kg', 'noField', '-20kg'],
     ['Sprint 6x20m @ 90%', 'noField', '90%'],
     ['EMOM 10 min', 'noField', 'EMOM'],
-    ['Repeat x3', 'noField', 'Repeat'],
+    ['Repeat x3', 'unclearScope', 'Repeat x3'],
     ['Squat 3x5 @8', 'noUnit', '8'],
     ['Squat 3x10 60', 'noUnit', '60'],
     ['Clean 3x2+1', 'noUnit', '1'],

@@ -3,7 +3,8 @@ import { BUILT_IN_EXERCISES, builtInWithCue, isLeftOut, readPlanText, replaceLin
 import { outlineOf, paste } from './plans';
 import { read } from './shorthand';
 
-const flagsOf = (text: string) => paste(text).lines.flatMap(({ line, flag }) => (flag ? `${line}: ${flag.reason}` : []));
+const flagsOf = (text: string) =>
+  paste(text).lines.flatMap(({ line, flag }) => (flag ? `${line}: ${flag.reason}` : []));
 
 test.each([
   'A1 Box jump 4x3\nA2 Goblet squat 4x8 rest 90s\nB1 Plank 3x30s',
@@ -12,10 +13,14 @@ test.each([
   'Superset:\n- Box jump 4x3\n- Goblet squat 4x8, rest 90s\nPlank 3x30s',
   'Superset: Box jump 4x3, Goblet squat 4x8 rest 90s\nPlank 3x30s',
   '4 rounds:\n3 box jumps\nGoblet squat x8\n90s rest\n\nPlank 3x30s',
+  'Power (4 rounds)\nBox jump x3\nGoblet squat x8, rest 90s\nCore:\nPlank 3x30s',
   'Circuit x4: 3 box jumps, 8 goblet squats, rest 90s\nPlank 3x30s',
 ])('a superset: %j', (text) => {
   expect(outlineOf(text)).toEqual([['Day 1', 'A1 Box jump', 'A2 Goblet squat', 'Plank']]);
-  expect(readPlanText(text)).toMatchObject({ items: [{}, { restSec: 90, sets: Array(4).fill({ reps: 8 }) }, {}], problems: [] });
+  expect(readPlanText(text)).toMatchObject({
+    items: [{}, { restSec: 90, sets: Array(4).fill({ reps: 8 }) }, {}],
+    problems: [],
+  });
 });
 
 test.each([
@@ -88,6 +93,9 @@ test.each([
   ['Squat 3x5\nPull-ups:\nBench press 3x5', '2: noSets'],
   ['Squat 3x5\nBench 3x5\nRest 90s', '3: unclearScope'],
   ['Push-up x10\nPlank 30s\n3 rounds', '3: unclearScope'],
+  ['Push-up x10\nPlank 30s\nx3', '3: noName'],
+  ['Squat 3x5\nBench 3x5\n@ 70%', '3: noName'],
+  ['Monday: work up to a heavy triple\nBench 3x5', '1: noField'],
   ['3 rounds:\nSquat 2x5', '2: ambiguous'],
   ['Monday\nSquat 3x5\nThursday: same again', '3: emptyDay'],
   ['Weeks: 20\nSquat 3x5', '1: outOfRange'],
@@ -105,9 +113,14 @@ test('a second week is flagged, and never merged into the first', () => {
 test('a flagged line keeps what is certain, with itself as the cue', () => {
   const text = 'Back squat 3x5 @ 65-75%\nDeadlift 3x3\nWork up to a heavy triple';
   const { content, lines } = paste(text);
-  expect(content.items[0]).toMatchObject({ cue: 'Back squat 3x5 @ 65-75%', sets: Array(3).fill({ reps: 5, load: { kind: 'choice' } }) });
+  expect(content.items[0]).toMatchObject({
+    cue: 'Back squat 3x5 @ 65-75%',
+    sets: Array(3).fill({ reps: 5, load: { kind: 'choice' } }),
+  });
   expect(lines.map(isLeftOut)).toEqual([false, false, true]);
-  expect(paste(replaceLines(text, lines[2]!, lines[2]!.asCue!)).content.items[1]?.cue).toBe('Work up to a heavy triple');
+  expect(paste(replaceLines(text, lines[2]!, lines[2]!.asCue!)).content.items[1]?.cue).toBe(
+    'Work up to a heavy triple',
+  );
 });
 
 test('a name that the library lacks is new, once, until the coach matches it', () => {
@@ -120,7 +133,11 @@ test('a name that the library lacks is new, once, until the coach matches it', (
   expect(lines[0]?.entries[0]?.suggestion?.id).toBe('back-squat');
 
   const matched = paste(text, BUILT_IN_EXERCISES, new Map([['squat', builtInWithCue('back-squat')]]));
-  expect(matched.content.items.map(({ exercise }) => exercise.name)).toEqual(['Back squat', 'Back squat', 'Bear crawl']);
+  expect(matched.content.items.map(({ exercise }) => exercise.name)).toEqual([
+    'Back squat',
+    'Back squat',
+    'Bear crawl',
+  ]);
 });
 
 test('what a plan has no room for is flagged', () => {

@@ -4,7 +4,8 @@ import { readPlanText } from '@fifthset/domain';
 import { outlineOf, paste } from './plans';
 import { read } from './shorthand';
 
-const CLEAN = 'Back squat 3x5 @ 62.5kg\nPull-up 3x6-8\nPlank 3x30s\n90/90 hip switch 2x8 each side\nFront squat 5x5 @ 75%';
+const CLEAN =
+  'Back squat 3x5 @ 62.5kg\nPull-up 3x6-8\nPlank 3x30s\n90/90 hip switch 2x8 each side\nFront squat 5x5 @ 75%';
 const CELLS = [
   ['Exercise', 'Sets', 'Reps', 'Weight'],
   ['Back squat', '3', '5', '62,5'],
@@ -20,14 +21,17 @@ test.each(['\t', ';', ','])('cells parted by %j give the same plan as the clean 
     [0, 1, 2, 3],
     [3, 2, 0, 1],
   ]) {
-    const rows = CELLS.map((row, index) => order.map((column) => (index === 0 ? row[column]?.toUpperCase() : row[column])));
+    const rows = CELLS.map((row, index) =>
+      order.map((column) => (index === 0 ? row[column]?.toUpperCase() : row[column])),
+    );
     const text = Papa.unparse([['Harbour U18, autumn 2027', '', '', ''], ['', '', '', ''], ...rows], { delimiter });
     expect(read(text)).toEqual(read(CLEAN));
     expect(paste(text).content.name).toBe('Harbour U18, autumn 2027');
   }
 });
 
-test('so do a Markdown table and columns lined up with spaces', () => {
+test('so do a Markdown table and columns with only spaces between them', () => {
+  expect(read(CELLS.map((row) => row.join(' ')).join('\n'))).toEqual(read(CLEAN));
   const [header, ...rows] = CELLS.map((row) => `| ${row.join(' | ')} |`);
   expect(read([header, '|:--|--:|--:|--:|', ...rows].join('\n'))).toEqual(read(CLEAN));
   expect(read(CELLS.map((row) => row.map((cell) => cell.padEnd(20)).join('')).join('\n'))).toEqual(read(CLEAN));
@@ -54,6 +58,7 @@ test.each([
   ['Exercise;Sets;Reps;1RM\nSquat;3;5;120', '2: noField'],
   ['Exercise;Sets;Reps;Sets;Reps\nSquat;3;5;4;4', '2: noField'],
   ['Exercise;Sets;Reps;Intensity\nSquat;3;5;75', '2: noUnit'],
+  ['Exercise;Sets;Reps\nSquat;3;-5', '2: outOfRange'],
   ['Exercise;Sets;Time\nBike;3;2', '2: noUnit'],
   ['Exercise;Sets;Reps;Weight\nSquat;3;5;0.75', '2: noUnit'],
   ['Exercise;Sets;Reps;Weight\nSquat;3;;60', '2: noAmount'],
@@ -68,7 +73,9 @@ test.each(['6-Aug', 'Jun 8', '08. Jun', '6/8/2027', '8/10/27', '08.06.2027', '20
 );
 
 test('a note over several lines is one cue, and later lines keep their numbers', () => {
-  const { items } = readPlanText('Exercise\tSets\tReps\tNotes\nSquat\t3\t5\t"Slow down,\n""fast"" up"\nPlank\t3\t30s\t');
+  const { items } = readPlanText(
+    'Exercise\tSets\tReps\tNotes\nSquat\t3\t5\t"Slow down,\n""fast"" up"\nPlank\t3\t30s\t',
+  );
   expect(items).toMatchObject([{ line: 2, cue: 'Slow down, "fast" up' }, { line: 4 }]);
 });
 

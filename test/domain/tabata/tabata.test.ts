@@ -11,7 +11,8 @@ test('check 11: eight rounds take 4:00, and two sets with a minute between them 
 });
 
 test('every set ends on work, and a phase of no length is left out', () => {
-  const kinds = (changes: object) => tabataPhases({ ...TEMPLATE, rounds: 2, sets: 2, ...changes }).map(({ kind }) => kind);
+  const kinds = (changes: object) =>
+    tabataPhases({ ...TEMPLATE, rounds: 2, sets: 2, ...changes }).map(({ kind }) => kind);
   expect(kinds({})).toEqual(['prep', 'work', 'rest', 'work', 'setRest', 'work', 'rest', 'work']);
   expect(kinds({ prepSec: 0, restSec: 0, setRestSec: 0 })).toEqual(['work', 'work', 'work', 'work']);
 });

@@ -81,7 +81,8 @@ export function readBlocks(products: readonly Product[], inCircuit: boolean): Bl
       const mayBeReps = awaitsAmount && (inCircuit || is(products[index + 1]?.lead, 'at'));
       const roles = only && !second ? loneRole(product, only, block, mayBeReps) : rolesOf(factors);
       if (!roles) return flagOn(second || only?.unit ? 'ambiguous' : 'noUnit', ...factors);
-      if (second && (product.open || is(lead, 'times') || (is(lead, 'at') && block))) return flagOn('ambiguous', ...factors);
+      if (second && (product.open || is(lead, 'times') || (is(lead, 'at') && block)))
+        return flagOn('ambiguous', ...factors);
 
       if (block && Object.keys(roles).every((role) => !(role in block)))
         Object.assign(block, roles).products.push(product);

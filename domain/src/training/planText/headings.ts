@@ -8,10 +8,10 @@ import { DOSAGE, INSTRUCTION, MOVEMENT, NUMBER_WORDS } from './vocabulary';
 
 const GAP = '[ :.,|/)–—-]*';
 const WEEKDAY =
-  "(?:(?:mon|tues|wednes|thurs|fri|satur|sun)days?(?![a-z'’])|(?:mon|tues?|wed|thu(?:rs?)?|fri|sat|sun(?! sal))\\b)";
+  '(?:(?:mon|tues|wednes|thurs|fri|satur|sun)days?\\b|(?:mon|tues?|wed|thu(?:rs?)?|fri|sat|sun(?! sal))\\b)';
 const DATE = '\\d{4}-\\d\\d-\\d\\d|\\d\\d?[./]\\d\\d?[./]\\d{4}';
 const FOCUS =
-  '(?:(?:upper|lower|full|total)(?:[ -]body)?|push|pull|legs?|(?!every|each|per|a )[a-z]+(?= day))(?: day)?(?: [a-d1-7])?';
+  '(?:(?:upper|lower)(?:[ -]body)?|(?:full|total)[ -]body|push|pull|legs?|(?!every|each|per|a )[a-z]+(?= day))(?: day)?(?: [a-d1-7])?';
 
 const NUMBERED_DAY = new RegExp(
   `^((?:day|session|workout|training)(?: ?#?\\d\\d?(?![x×\\d]|:\\d\\d|[./]\\d| ?(?:[x×] ?\\d|min))| (?:[a-g]|${NUMBER_WORDS.join('|')})\\b))${GAP}`,
@@ -25,14 +25,19 @@ const LENGTH = /^(?:weeks: ?(\d+)|(?:(?:duration|length): ?|for )?(\d+) weeks?)\
 const LIGHTER =
   /^(?:(?:lighter|deload)(?: weeks?:?|: ?weeks?) ?(\d+(?:(?:, ?| and | & )\d+)*)|week (\d+)\W+(?:deload|lighter)\)?)$/i;
 const TITLE = /^(?:plan|program(?:me)?|title): ?(.+)$/i;
-const SECTION =
-  /^(?:warm[ -]?up|cool[ -]?down|main(?: lifts?| part| work)?|accessor(?:y|ies)(?: work)?|strength|power|core|finisher|plyo(?:metric)?s?|jumps|mobility|conditioning|prehab|activation|(?:block|part) [a-h1-9])(?:$|: ?)/i;
+const PART =
+  '(?:warm[ -]?up|cool[ -]?down|main(?: lifts?| part| work)?|accessor(?:y|ies)(?: work)?|strength|power|core|finisher|plyo(?:metric)?s?|jumps|mobility|conditioning|prehab|activation|(?:block|part) [a-h1-9])';
+const SECTION = new RegExp(`^${PART}(?:$|: ?)`, 'i');
 const GROUP_WORD = '(?:super ?set|tri-?set|giant set|(?:[a-z]+ )?circuit)(?: [a-h]| \\d(?= ?[:(]|$))?\\b';
 const ROUNDS = '(?:(\\d+) ?(?:rounds?|sets|times|[x×])|[x×] ?(\\d+)(?: rounds)?)';
-const GROUP = new RegExp(
-  `^(?:${GROUP_WORD}(?:[ :,(–—-]*${ROUNDS}\\)?)?(?:$|: ?)|(\\d+) rounds?(?: of:? ?|$|: ?)|(\\d+) ?(?:sets|[x×])(?: of)?:$)`,
-  'i',
-);
+const GROUPS = [
+  `(?:${GROUP_WORD}|repeat)[ :,(–—-]*${ROUNDS}\\)?(?:$|[:,] ?)`,
+  `${GROUP_WORD}(?:$|: ?)`,
+  `${PART}[ :,(–—-]+${ROUNDS}\\)?:?$`,
+  '(\\d+) rounds?(?: of:? ?|$|: ?)',
+  '(\\d+) ?(?:sets|[x×])(?: of)?:$',
+];
+const GROUP = new RegExp(`^(?:${GROUPS.join('|')})`, 'i');
 
 /** What the start of a line says, and the `rest` that is still to be read. */
 export interface Heading {
@@ -47,7 +52,7 @@ const whole = (meaning: LineMeaning, valid: boolean, problem: FlagReason): Headi
 
 /** Whether something would be lost if these words were taken for a mere heading. */
 export function instructs(text: string): boolean {
-  return INSTRUCTION.test(text.replace(/\bweeks?\b/gi, ''));
+  return INSTRUCTION.test(text.replace(/\bweeks?\b|^(?:your|today['’]s) /gi, ''));
 }
 
 export function titled(name: string): Heading {

@@ -28,7 +28,7 @@ export function schemeStart(tokens: readonly Token[]): number {
 
 const isExtent = (token: Token | undefined): boolean => is(token, 'amount') && token?.unit !== undefined;
 
-function statesAmount(tokens: readonly Token[]): boolean {
+export function statesAmount(tokens: readonly Token[]): boolean {
   return tokens.some(
     (token, index) =>
       is(token, 'amount') || (is(token, 'times') && isQuantity(tokens[index - 1]) && isQuantity(tokens[index + 1])),

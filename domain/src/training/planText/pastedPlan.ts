@@ -134,7 +134,10 @@ export function pastedPlan(reading: PlanReading, { library, chosen, untitled, na
   const choices = [...chosen].map(([name, exercise]) => ({ name, exercise }));
   const matches = new Map(chosen);
   function exerciseFor(read: ReadItem): LibraryExercise {
-    const known = matches.get(read.name) ?? findByName(choices, read.name)?.exercise ?? findByName([...library, ...newExercises], read.name);
+    const known =
+      matches.get(read.name) ??
+      findByName(choices, read.name)?.exercise ??
+      findByName([...library, ...newExercises], read.name);
     const exercise = known ?? newExercise(read, `new-${newExercises.length + 1}`);
     if (!known) newExercises.push(exercise);
     matches.set(read.name, exercise);

@@ -29,8 +29,13 @@ export function readTokens(line: string): Token[] {
 
   for (const [index, token] of tokens.entries()) {
     const [before, run, link] = [joined.at(-3), joined.at(-2), joined.at(-1)];
-    
-    if (run && link && JOINERS.includes(link.text) && continues(before, run, token, tokens.slice(index + 1, index + 3))) {
+
+    if (
+      run &&
+      link &&
+      JOINERS.includes(link.text) &&
+      continues(before, run, token, tokens.slice(index + 1, index + 3))
+    ) {
       const joiner = line.slice(run.end, token.start);
       const text = run.text + link.text + token.text;
       joined.splice(-2, 2, { ...token, start: run.start, text, joiner, values: [...run.values, ...token.values] });

@@ -11,7 +11,8 @@ import { MOVEMENT } from './vocabulary';
 export const MAX_PLAN_TEXT_KB = 100;
 
 const SUPERSET_LABEL = /^([a-t]\d\d?|\d\d?[a-h])(?:[.):] ?| [–—-] | )/i;
-const TITLE_WORDS = /plan\b|program|block(?! jump)|phase|cycle|season|strength|training|workout|gym|team|squad|\bu\d\d\b/i;
+const TITLE_WORDS =
+  /plan\b|program|block(?! jump)|phase|cycle|season|strength|training|workout|gym|team|squad|\bu\d\d\b/i;
 const SMALL_TALK = /^(?:hi|hey|hello|dear|good|thanks?)\b|[?!]$/i;
 
 type Reading = Pick<ReadLine, 'meanings' | 'flag'>;

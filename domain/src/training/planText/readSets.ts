@@ -97,7 +97,8 @@ function setsOf(block: Block, name: string, { rounds, usesPounds }: Surroundings
   if (sets && sets.values.length > 1) return { sets: [], flag: flagOn(isRange(sets) ? 'range' : 'ambiguous', sets) };
 
   const stated = sets?.values[0] ?? rounds;
-  if ((rounds && stated !== rounds) || (!NOT_COUNTED.test(name) && mayBeRepsByWeight(block, name))) return { sets: [], flag: flagOn('ambiguous', ...written) };
+  if ((rounds && stated !== rounds) || (!NOT_COUNTED.test(name) && mayBeRepsByWeight(block, name)))
+    return { sets: [], flag: flagOn('ambiguous', ...written) };
   if (stated === null && (!amount || isRange(amount))) return { sets: [], flag: flagOn('noSets', ...written) };
 
   const setCount =
@@ -110,8 +111,10 @@ function setsOf(block: Block, name: string, { rounds, usesPounds }: Surroundings
   const repeatsField = unique([amount, ...extras].map((token) => token?.unit?.field)).length <= extras.length;
   const parts = [
     amount ? amountPerSet(amount, setCount, stated !== null, name) : flagOn('noAmount', ...written),
-    
-    load?.unit && ASSISTED.test(name) && !isAdded(block) ? flagOn('noField', load) : loadPerSet(block, setCount, usesPounds),
+
+    load?.unit && ASSISTED.test(name) && !isAdded(block)
+      ? flagOn('noField', load)
+      : loadPerSet(block, setCount, usesPounds),
     ...extras.map((token) => (repeatsField ? flagOn('ambiguous', token) : fieldPerSet(token, setCount))),
   ];
   return {

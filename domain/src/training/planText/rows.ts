@@ -1,5 +1,6 @@
-import { readDay, readGroup, readSetting, readWeek } from './headings';
+import { readDay, readGroup, readSetting, readWeek, type Heading } from './headings';
 import { takeRest } from './modifiers';
+import { schemeStart, statesAmount } from './names';
 import { readTokens } from './quantities';
 import type { ReadLine } from './reading';
 import { endsInsideCell, readHeader, readTableRow, withoutEmptyCells, type Table, type TableRow } from './tables';
@@ -45,29 +46,30 @@ function readContent(text: string, table: Table | null, usesPounds: boolean): Ti
   if (text.length > LONGEST_ROW) return { ...plain, flag: { reason: 'tooLong', quote: '' } };
 
   const cells = table && readTableRow(text, table, usesPounds);
-  
-  const tidy = cells
-    ? { ...plain, ...cells }
-    : tidyLine(withoutEmptyCells(text));
+
+  const tidy = cells ? { ...plain, ...cells } : tidyLine(withoutEmptyCells(text));
   const struck = STRUCK_OUT.test(text) && !isVerbatim(tidy.content);
   return struck ? { ...plain, flag: { reason: 'struckOut', quote: text.trim() } } : tidy;
 }
 
-
+function readHeading(text: string): Heading | null {
+  return readSetting(text) ?? readWeek(text) ?? readDay(text, false) ?? readGroup(text);
+}
 
 /** Sets with no name, under a line that may have one. */
 function continuesAbove(above: Row, row: Row): boolean {
   if (above.isHeader || above.flag || row.flag || above.text.length + row.text.length > LONGEST_ROW) return false;
-  if ((row.day && row.day !== above.day) || !/\d/.test(row.content) || (row.afterBlank && /\d/.test(above.content)))
-    return false;
+  if ((row.day && row.day !== above.day) || (row.afterBlank && /\d/.test(above.content))) return false;
 
   const tokens = readTokens(row.content);
-  if (tokens.some(isWord) || !takeRest(tokens).left.some(isQuantity) || readGroup(row.content) || readDay(row.content, false)) return false;
-  if (above.lastLine > above.line && !above.content.includes('Cue:')) return true;
+  if (tokens.some(isWord) || !takeRest(tokens).left.some(isQuantity) || readHeading(row.content)) return false;
 
-  const heading =
-    readSetting(above.content) ?? readWeek(above.content) ?? readDay(above.content, false) ?? readGroup(above.content);
-  return heading?.rest !== '' && !/(?:cue|note)s?:|\/\//i.test(above.content);
+  const [opening = ''] = above.content.split(';', 1);
+  const written = readTokens(opening);
+  const isWhole = schemeStart(written) >= 0 || statesAmount(written);
+  // Under a list of whole exercises, a lone "x3" or "@ 70%" may be for all of them.
+  if (isWhole && !statesAmount(tokens)) return false;
+  return readHeading(opening)?.rest !== '' && !/(?:cue|note)s?:|\/\//i.test(above.content);
 }
 
 export function readRows(text: string, usesPounds: boolean): Row[] {

@@ -36,7 +36,9 @@ export interface Table {
 
 /** Columns that were lined up with spaces, as in an e-mail. */
 const SPACES = '  ';
-const DELIMITERS = ['\t', '|', ';', ',', SPACES];
+/** Columns that were copied from a PDF, which leaves only their numbers to tell them apart. */
+const ONE_SPACE = ' ';
+const DELIMITERS = ['\t', '|', ';', ',', SPACES, ONE_SPACE];
 const HEADER_UNIT =
   /%|\b(?:kgs?|lbs?|s|secs?|seconds|mins?|minutes|m|metres|meters|cm|yds?|percent|(?:per|each) (?:side|leg))\b/;
 
@@ -49,6 +51,7 @@ const DATE = new RegExp(
 
 function splitCells(line: string, delimiter: string): string[] {
   if (delimiter === SPACES) return line.trim().split(/ {2,}/);
+  if (delimiter === ONE_SPACE) return line.trim().split(/ (?=\d|(?:sets|reps|weight|load|rest|bw)\b)/i);
   const row = delimiter === '|' ? line.trim().replace(/^\||\|$/g, '') : line;
   return (Papa.parse<string[]>(row, { delimiter, newline: '\r' }).data[0] ?? []).map((cell) =>
     cell.replace(/\s+/g, ' ').trim(),
@@ -57,7 +60,10 @@ function splitCells(line: string, delimiter: string): string[] {
 
 /** A title or a heading in a spreadsheet brings the empty cells of its row along. */
 export function withoutEmptyCells(line: string): string {
-  const delimiter = (isVerbatim(line) ? /([\t;,|])\1 *$/ : /^ *([\t;,|])|([\t;,|])(?:"")? *$/).exec(line)?.slice(1).join('');
+  const delimiter = (isVerbatim(line) ? /([\t;,|])\1 *$/ : /^ *([\t;,|])|([\t;,|])(?:"")? *$/)
+    .exec(line)
+    ?.slice(1)
+    .join('');
   const [only, another] = delimiter ? splitCells(line, delimiter).filter(Boolean) : [];
   return only && !another ? only : line.replace(/^"([^"]+)"$/, '$1');
 }
@@ -93,7 +99,7 @@ export function readHeader(line: string): Table | null {
 
 /** A quoted cell may hold line breaks. */
 export function endsInsideCell(text: string, { delimiter }: Table): boolean {
-  if (!text.includes('"') || delimiter === SPACES) return false;
+  if (!text.includes('"') || delimiter.includes(' ')) return false;
   return Papa.parse(text, { delimiter, newline: '\r' }).errors.some(({ code }) => code === 'MissingQuotes');
 }
 
@@ -109,7 +115,9 @@ export interface TableRow {
 
 function withColumnUnit(cell: Cell | undefined, fallback = ''): string {
   if (!cell) return '';
-  return /^(?:2 ?[x×])?[\d.,/ –-]*\d$|\+ ?[\d.,]+$/.test(cell.text) ? `${cell.text} ${cell.unit || fallback}`.trim() : cell.text;
+  return /^(?:2 ?[x×])?[\d.,/ –-]*\d$|\+ ?[\d.,]+$/.test(cell.text)
+    ? `${cell.text} ${cell.unit || fallback}`.trim()
+    : cell.text;
 }
 
 function loadPhrase(cell: Cell | undefined, usesPounds: boolean): string {
@@ -158,6 +166,7 @@ function problemWithCell({ role, title, text, unit }: Cell): LineFlag | undefine
   }
   if (['sets', 'reps', 'scheme', 'load', 'rest', 'time'].includes(role) && DATE.test(text))
     return { reason: 'date', quote: text };
+  if (role !== 'cue' && /^[–−-]\d/.test(text)) return { reason: 'outOfRange', quote: text };
   return (role === 'time' || role === 'distance') && !unit && /^[\d.,]+$/.test(text)
     ? { reason: 'noUnit', quote: text }
     : undefined;
@@ -185,11 +194,14 @@ export function readTableRow(line: string, { delimiter, columns }: Table, usesPo
   const [day, week] = (['day', 'week'] as const).map((wanted) => cells.find(({ role }) => role === wanted)?.text);
   if (cells.length < 2 && (texts.length < 2 || !(day ?? week))) return null;
 
+  if (delimiter === ONE_SPACE && !/^\d+$/.test(texts[1] ?? '')) return null;
+
   // An unquoted decimal comma pushes the cells along, and lined-up text does not show which cell is empty.
   const overflows =
     texts.slice(columns.length).some(Boolean) ||
     cells.some(({ role, text }) => role === 'cue' && delimiter === ',' && /^\d+ ?(?:kg)?$/i.test(text));
-  const hasGaps = delimiter === SPACES && texts.length < columns.length && columns[texts.length - 1]?.role !== 'reps';
+  const hasGaps =
+    delimiter.includes(' ') && texts.length < columns.length && columns[texts.length - 1]?.role !== 'reps';
   if (overflows || hasGaps) return { content: '', flag: { reason: 'cellCount', quote: line.trim() } };
 
   const flag = cells.map(problemWithCell).find(Boolean) ?? missingSets(cells, columns);

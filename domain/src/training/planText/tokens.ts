@@ -47,7 +47,9 @@ const NUMBERED_PHRASES: [Kind, RegExp][] = [
   ['word', sticky(`(?:90[/-]90|5-10-5|5-0-5|[13]/[24](?= ${LETTER}))(?![/,.-]?\\d| ?${ANY_UNIT})`)],
   [
     'word',
-    sticky(`\\d+ ?[°º]|\\d+(?!-(?:sec|min|met))(?:-${LETTER}+)+|(?:zone|figure|level)[ -]\\d(?! ?x|\\d)|(?![xr])[a-z]\\d+(?![x\\d])`),
+    sticky(
+      `\\d+ ?[°º]|\\d+(?!-(?:sec|min|met))(?:-${LETTER}+)+|(?:zone|figure|level)[ -]\\d(?! ?x|\\d)|(?![xr])[a-z]\\d+(?![x\\d])`,
+    ),
   ],
   ['other', sticky('tempo:? ?\\d[\\dx:/.-]{2,}|(?:rpe|rir):? ?\\d+(?:[.-]\\d+)?')],
   // A minus sign on a weight means assistance.
@@ -60,13 +62,20 @@ const PHRASES: [Kind, RegExp][] = [
   ['cue', sticky('(?:(?:cue|note)s? ?:|(?<!:)//).*')],
   ['perHand', sticky(`${EACH}hand${END}`)],
   ['perWeek', sticky(`(?:(?:${EACH}|a |every )(?:week|wk)|weekly)${END}`)],
-  ['perSide', sticky(`(?:${EACH}(?:side|leg|arm|foot|way|direction)s?|a (?:side|leg)|(?:on )?both sides|[ep]/[sla]|l ?[/+&] ?r|r/l)${END}`)],
+  [
+    'perSide',
+    sticky(
+      `(?:${EACH}(?:side|leg|arm|foot|way|direction)s?|a (?:side|leg)|(?:on )?both sides|[ep]/[sla]|l ?[/+&] ?r|r/l)${END}`,
+    ),
+  ],
   ['perSide', sticky(`(?<=\\d ?(?:reps|s|secs?)? ?/?)(?:each|ea|es|e\\.s)${END}(?! ${LETTER})`)],
   ['load', sticky(`(?:bw|body ?weight|(?:own|athlete's) choice)${UNIT_END}(?! (?!x|each|per|rest|for)${LETTER})`)],
   ['amount', sticky('no target')],
   [
     'rest',
-    sticky(`(?:no rest|rest|recovery|break|(?<=\\d ?[a-z]{1,7} )off|between (?:sets|rounds))${END}(?: for| of| ?[:=])?`),
+    sticky(
+      `(?:no rest|rest|recovery|break|(?<=\\d ?[a-z]{1,7} )off|between (?:sets|rounds))${END}(?: for| of| ?[:=])?`,
+    ),
   ],
   ['rest', sticky('r[:=]? ?(?=\\d)')],
   ['label', sticky('(?:sets|reps) ?[:=](?= ?\\d)')],
@@ -88,7 +97,9 @@ const NUMBER = sticky(
 );
 const DECIMAL_COMMA = sticky('(?<!\\d,)\\d+,\\d(?![.,]?\\d)');
 const MEASURED = sticky(` ?(?!rep)${ANY_UNIT}`);
-const UNIT_PATTERNS = UNITS.map((unit) => [unit, sticky(`(?: |-(?=sec|min|met))?(?:${unit.pattern})${UNIT_END}`)] as const);
+const UNIT_PATTERNS = UNITS.map(
+  (unit) => [unit, sticky(`(?: |-(?=sec|min|met))?(?:${unit.pattern})${UNIT_END}`)] as const,
+);
 const CLOCK_UNIT = UNITS.find(({ field }) => field === 'seconds');
 
 type Found = Pick<Token, 'kind' | 'values' | 'unit'> & { length: number };
@@ -151,7 +162,11 @@ export function tokenise(source: string): Token[] {
   for (let start = 0; start < text.length; start++) {
     if (text[start] === ' ') continue;
     const countsReps = tokens.at(-1)?.kind === 'times' && tokens.at(-3)?.kind !== 'times';
-    const { kind, values, unit, length } = phraseAt(NUMBERED_PHRASES, text, start) ?? numberAt(text, start, countsReps) ?? phraseAt(PHRASES, text, start) ?? STRAY_SIGN;
+    const { kind, values, unit, length } =
+      phraseAt(NUMBERED_PHRASES, text, start) ??
+      numberAt(text, start, countsReps) ??
+      phraseAt(PHRASES, text, start) ??
+      STRAY_SIGN;
     const end = start + length;
     tokens.push({ kind, values, unit, source, start, end, text: text.slice(start, end).toLowerCase() });
     start = end - 1;

@@ -71,7 +71,8 @@ export const MOVEMENT = anyOf(
 export const NOT_COUNTED = /(?:plank|hold|wall ?sit|hang|carry|carries|sprint|run|jog)s?$/i;
 
 /** Exercises that are done by the dozen, where "5x60" is not reps × kilograms. */
-export const HIGH_REP = /(?:push|press|sit)[- ]?up|skip|rope|jump|jack|hop|pogo|crunch|climber|calf|twist|tap|kick|ball|pass/i;
+export const HIGH_REP =
+  /(?:push|press|sit)[- ]?up|skip|rope|jump|jack|hop|pogo|crunch|climber|calf|twist|tap|kick|ball|pass/i;
 
 /** Exercises in which "20kg each side" is about the body's sides and not about the bar's. */
 export const ONE_SIDED =

@@ -37,7 +37,9 @@ function writeSets({ sets, exercise }: PlanItem, explicit: boolean): string {
   const runs: { count: number; target: string }[] = [];
 
   for (const set of sets) {
-    const target = writeAmounts(set, explicit) + (goesWithoutSaying ? '' : ` ${ASSISTED.test(exercise.name) ? '+' : '@'} ${writeLoad(set)}`);
+    const target =
+      writeAmounts(set, explicit) +
+      (goesWithoutSaying ? '' : ` ${ASSISTED.test(exercise.name) ? '+' : '@'} ${writeLoad(set)}`);
     const last = runs.at(-1);
     if (last?.target === target) last.count++;
     else runs.push({ count: 1, target });

@@ -68,7 +68,10 @@ export function PastePreview({
     <Stack gap="sm">
       <Figures
         figures={[
-          { value: formatNumber(content.items.length), caption: t('figures.exercises', { count: content.items.length }) },
+          {
+            value: formatNumber(content.items.length),
+            caption: t('figures.exercises', { count: content.items.length }),
+          },
           { value: formatNumber(content.days.length), caption: t('figures.days', { count: content.days.length }) },
           {
             value: formatNumber(flagged.length),

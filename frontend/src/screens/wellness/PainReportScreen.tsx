@@ -1,6 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { athleteToday, BODY_REGIONS, localDay, MINUTE_MS, painBriefSchema, recentPainOf, type BodyRegion, type BodySide } from '@fifthset/domain';
+import {
+  athleteToday,
+  BODY_REGIONS,
+  localDay,
+  MINUTE_MS,
+  painBriefSchema,
+  recentPainOf,
+  type BodyRegion,
+  type BodySide,
+} from '@fifthset/domain';
 import { Button, ListRow, QueryList, RowGroup, Screen, Section, Segmented, Text } from '../../components/ui';
 import { BodyMap } from '../../components/wellness/BodyMap';
 import { PainEntryCard } from '../../components/wellness/PainEntryCard';

@@ -7,7 +7,6 @@ import { RatingSlider } from '../../components/wellness/RatingSlider';
 import { useAppForm } from '../../hooks/useAppForm';
 import { usePainActions, type PainSubject } from '../../hooks/wellness/usePain';
 
-
 export function PainSheet({ subject, onClose }: { subject: PainSubject; onClose: () => void }): ReactNode {
   const { t } = useTranslation(['wellness', 'common']);
   const { save, remove } = usePainActions();
@@ -24,11 +23,7 @@ export function PainSheet({ subject, onClose }: { subject: PainSubject; onClose:
   }
 
   return (
-    <Sheet
-      title={placeName(subject)}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label={t('common:save')} />}
-    >
+    <Sheet title={placeName(subject)} onClose={onClose} footer={<SubmitButton form={form} label={t('common:save')} />}>
       <Field
         form={form}
         name="intensity"
