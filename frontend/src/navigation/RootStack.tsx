@@ -14,6 +14,9 @@ import { STACK_PATHS, TAB_PATHS } from './paths';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+// From iOS 26 a swipe anywhere goes back, which would take the drags meant for sliders and charts.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const screens = (Object.keys(STACK_PATHS) as (keyof typeof STACK_PATHS)[]).map((name) => (
   <Stack.Screen key={name} name={name} component={deferredScreen(name)} />
 ));
@@ -62,7 +65,7 @@ export function RootStack(): ReactNode {
       documentTitle={{ formatter: () => t('appName') }}
       onReady={() => requestAnimationFrame(() => setTimeout(() => setPainted(true)))}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guarded}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guarded}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         {screens}
       </Stack.Navigator>

@@ -32,6 +32,8 @@ export function Input(props: InputProps): ReactNode {
           placeholderTextColor={colors.placeholder}
           selectionColor={colors.accent}
           keyboardAppearance="dark"
+          // iOS lifts a field of several lines above the keyboard only if the field itself does not scroll.
+          scrollEnabled={!input.multiline}
           {...input}
           onChangeText={onChange}
           // On web the built-in selection comes a moment late, and would swallow a quick typist's first keys.

@@ -4,6 +4,7 @@ import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
+import { afterSheetCloses } from './SheetModal';
 
 export interface MenuItem {
   label: string;
@@ -21,7 +22,7 @@ interface MenuProps {
 export function MenuSheet({ title, items, onClose }: MenuProps & { onClose: () => void }): ReactNode {
   function choose(item: MenuItem): void {
     onClose();
-    item.onPress();
+    afterSheetCloses(item.onPress);
   }
 
   return (

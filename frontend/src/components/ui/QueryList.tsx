@@ -40,6 +40,8 @@ export function QueryList<T extends { id: string }>({
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
       windowSize={7}
+      // On Android a row that the keyboard pushes out of sight would lose its focus, or its open sheet.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useContentStyle('md')}
     />

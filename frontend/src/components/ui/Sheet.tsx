@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, corners, sizes, spacing } from '../../constants/theme';
 import { IconButton } from './IconButton';
+import { SheetModal } from './SheetModal';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -22,15 +23,12 @@ export function Sheet({ title, onClose, footer, tall, children }: Props): ReactN
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}>
+    <SheetModal aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
+      >
         {/* A sheet with a footer holds entries, which a stray tap beside it must not throw away. */}
         {!footer && (
           <View onStartShouldSetResponder={() => true} onResponderRelease={onClose} style={StyleSheet.absoluteFill} />
@@ -57,7 +55,7 @@ export function Sheet({ title, onClose, footer, tall, children }: Props): ReactN
           )}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, corners, shadows, sizes, spacing } from '../../constants/theme';
 import { Button } from './Button';
@@ -21,6 +21,7 @@ interface Props {
 export function Toast({ text, onUndo, onHide }: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const covered = (Keyboard.isVisible() && Keyboard.metrics()?.height) || insets.bottom;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(text);
@@ -34,7 +35,7 @@ export function Toast({ text, onUndo, onHide }: Props): ReactNode {
   }
 
   return (
-    <View style={[styles.layer, { bottom: insets.bottom + CLEARANCE }]}>
+    <View style={[styles.layer, { bottom: covered + CLEARANCE }]}>
       <Row role="status" style={[styles.toast, !onUndo && styles.passive]}>
         <Text grow>{text}</Text>
         {onUndo && <Button label={t('undo')} variant="quiet" size="small" onPress={undo} />}

@@ -46,6 +46,7 @@ export function TextComposer({ label, schema, onSend, leading, idleAction, cover
             <Input
               grow
               multiline
+              scrollEnabled
               hideLabel
               label={label}
               placeholder={label}

@@ -48,6 +48,17 @@ export function ExercisePicker({ multiple, room = Infinity, onPick, onClose }: P
     );
   }
 
+  // In the picker's place and not over it: saving may close both, and iOS dismisses only one sheet at a time.
+  if (creating) {
+    return (
+      <ExerciseSheet
+        exercise={newExerciseDetails(filter.text.trim(), undefined, filter.category ?? undefined)}
+        onSaved={choose}
+        onClose={() => setCreating(false)}
+      />
+    );
+  }
+
   const footer = multiple && (
     <>
       {count > room && <Notice tone="caution" text={t('picker.room', { count: room })} />}
@@ -69,13 +80,6 @@ export function ExercisePicker({ multiple, room = Infinity, onPick, onClose }: P
         newName={newName}
         onCreate={() => setCreating(true)}
       />
-      {creating && (
-        <ExerciseSheet
-          exercise={newExerciseDetails(filter.text.trim(), undefined, filter.category ?? undefined)}
-          onSaved={choose}
-          onClose={() => setCreating(false)}
-        />
-      )}
     </Sheet>
   );
 }

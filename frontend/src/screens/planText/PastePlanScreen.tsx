@@ -64,6 +64,7 @@ export function PastePlanScreen(): ReactNode {
       {!text && <Button variant="secondary" icon="clipboard-outline" label={t('paste')} onPress={paste.run} />}
       <Input
         multiline
+        scrollEnabled
         autoCorrect={false}
         label={t('text')}
         hint={t('hint')}
