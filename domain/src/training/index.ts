@@ -1,7 +1,6 @@
 export * from './assignments';
 export * from './exercises';
 export * from './plans';
-export * from './planText';
 export * from './prescription';
 export * from './progress';
 export * from './sets';

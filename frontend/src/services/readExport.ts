@@ -3,20 +3,17 @@ import {
   CHRONIC_DAYS,
   chunks,
   currentSets,
-  loadRows,
   overlay,
-  setRows,
   withSessions,
   type CollectionName,
   type Day,
   type Doc,
-  type ExportRow,
-  type ExportTable,
   type Filter,
   type OutboxEntry,
   type Query,
   type Session,
 } from '@fifthset/domain';
+import { loadRows, setRows, type ExportRow, type ExportTable } from '@fifthset/domain/text';
 import type { Documents } from './documents';
 
 const SESSIONS_AT_ONCE = 25;

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { readPlanText } from '@fifthset/domain';
+import { readPlanText } from '@fifthset/domain/text';
 import { read } from './shorthand';
 
 describe('a line that has one meaning is read', () => {

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { BUILT_IN_EXERCISES, builtInWithCue, isLeftOut, readPlanText, replaceLines } from '@fifthset/domain';
+import { BUILT_IN_EXERCISES, builtInWithCue } from '@fifthset/domain';
+import { isLeftOut, readPlanText, replaceLines } from '@fifthset/domain/text';
 import { outlineOf, paste } from './plans';
 import { read } from './shorthand';
 

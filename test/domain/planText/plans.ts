@@ -1,4 +1,5 @@
-import { BUILT_IN_EXERCISES, pastedPlan, readPlanText, type LibraryExercise } from '@fifthset/domain';
+import { BUILT_IN_EXERCISES, type LibraryExercise } from '@fifthset/domain';
+import { pastedPlan, readPlanText } from '@fifthset/domain/text';
 
 export function paste(text: string, library = BUILT_IN_EXERCISES, chosen = new Map<string, LibraryExercise>()) {
   return pastedPlan(readPlanText(text), {

@@ -5,11 +5,10 @@ import {
   exerciseInfo,
   newExerciseDetails,
   planContentSchema,
-  readPlanText,
   supersetLabels,
-  writePlanText,
   type PlanContent,
 } from '@fifthset/domain';
+import { readPlanText, writePlanText } from '@fifthset/domain/text';
 import { paste } from './plans';
 
 const RUN = { seed: 20270809, numRuns: 600 };

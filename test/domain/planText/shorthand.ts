@@ -1,4 +1,4 @@
-import { readPlanText, type ReadItem } from '@fifthset/domain';
+import { readPlanText, type ReadItem } from '@fifthset/domain/text';
 
 function describeSet({
   reps,

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { readPlanText } from '@fifthset/domain';
+import { readPlanText } from '@fifthset/domain/text';
 import { outlineOf, paste } from './plans';
 import { read } from './shorthand';
 

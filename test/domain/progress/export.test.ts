@@ -1,15 +1,7 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import {
-  builtInExercise,
-  CSV_DIALECTS,
-  dailyLoadOf,
-  dayRange,
-  loadRows,
-  sessionSource,
-  setRows,
-  writeCsv,
-} from '@fifthset/domain';
+import { builtInExercise, dailyLoadOf, dayRange, sessionSource } from '@fifthset/domain';
+import { CSV_DIALECTS, loadRows, setRows, writeCsv } from '@fifthset/domain/text';
 import { finished } from './workouts';
 
 test.each(CSV_DIALECTS)('with %s separators, text stays text and stays in its cell', (dialect) => {

@@ -1,7 +1,5 @@
 export * from './activity';
 export * from './bests';
-export * from './csv';
-export * from './exportTables';
 export * from './histories';
 export * from './metrics';
 export * from './periods';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PastedEntry, LibraryExercise } from '@fifthset/domain';
+import type { LibraryExercise } from '@fifthset/domain';
+import type { PastedEntry } from '@fifthset/domain/text';
 import { formatWeeklyStep } from '../../utils/plans';
 import { formatSeconds, formatTargets } from '../../utils/sets';
 import { joinFacts } from '../../utils/text';

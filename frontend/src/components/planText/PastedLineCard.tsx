@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isLeftOut, type PastedLine } from '@fifthset/domain';
+import { isLeftOut, type PastedLine } from '@fifthset/domain/text';
 import { colors, corners, spacing, tones } from '../../constants/theme';
 import { Menu, Notice, Row, Stack, Text, Touchable, type MenuItem } from '../ui';
 import { describeFlag, describeMeaning } from './lineWords';

@@ -1,10 +1,5 @@
-import {
-  MAX_ITEMS_PER_WORKOUT,
-  MAX_PLAN_DAYS,
-  MAX_PLAN_TEXT_KB,
-  type LineFlag,
-  type LineMeaning,
-} from '@fifthset/domain';
+import { MAX_ITEMS_PER_WORKOUT, MAX_PLAN_DAYS } from '@fifthset/domain';
+import { MAX_PLAN_TEXT_KB, type LineFlag, type LineMeaning } from '@fifthset/domain/text';
 import { i18n } from '../../i18n';
 import { formatMinutes, formatSeconds } from '../../utils/sets';
 import { joinFacts } from '../../utils/text';

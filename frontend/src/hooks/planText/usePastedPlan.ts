@@ -1,13 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  isLeftOut,
-  pastedPlan,
-  readPlanText,
-  withExerciseIds,
-  type LibraryExercise,
-  type PastedPlan,
-} from '@fifthset/domain';
+import type { LibraryExercise } from '@fifthset/domain';
+import { isLeftOut, pastedPlan, readPlanText, withExerciseIds, type PastedPlan } from '@fifthset/domain/text';
 import { useFeedback } from '../../context/feedback';
 import { numberedDay } from '../../utils/plans';
 import { useExercises, useSaveExercise } from '../exercises/useExercises';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { field, writePlanText, type Plan, type PlanContent } from '@fifthset/domain';
+import { field, type Plan, type PlanContent } from '@fifthset/domain';
+import { writePlanText } from '@fifthset/domain/text';
 import { useFeedback } from '../../context/feedback';
 import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';

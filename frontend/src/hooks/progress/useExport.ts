@@ -1,14 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import {
-  EXPORT_COLUMNS,
-  periodStart,
-  writeCsv,
-  type CsvCell,
-  type CsvDialect,
-  type ExportTable,
-  type LoadSummary,
-  type Period,
-} from '@fifthset/domain';
+import { periodStart, type LoadSummary, type Period } from '@fifthset/domain';
+import { EXPORT_COLUMNS, writeCsv, type CsvCell, type CsvDialect, type ExportTable } from '@fifthset/domain/text';
 import { useFeedback } from '../../context/feedback';
 import { useServices } from '../../context/services';
 import { readExport } from '../../services/readExport';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PastedLine } from '@fifthset/domain';
+import type { PastedLine } from '@fifthset/domain/text';
 import { describeFlag } from '../../components/planText/lineWords';
 import { Button, Input, Sheet } from '../../components/ui';
 

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { isPlanTextTooLarge } from '@fifthset/domain';
+import { isPlanTextTooLarge } from '@fifthset/domain/text';
 import { describeFlag } from '../../components/planText/lineWords';
 import { Button, Input, Screen, SubmitButton } from '../../components/ui';
 import { usePaste } from '../../hooks/planText/usePaste';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { replaceLines, type PastedLine } from '@fifthset/domain';
+import { replaceLines, type PastedLine } from '@fifthset/domain/text';
 import { PastedExercise } from '../../components/planText/PastedExercise';
 import { PastedLineCard } from '../../components/planText/PastedLineCard';
 import { Figures, Notice, Stack, SwitchRow, useContentStyle, type MenuItem } from '../../components/ui';

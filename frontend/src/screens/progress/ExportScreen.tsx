@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CSV_DIALECTS } from '@fifthset/domain';
+import { CSV_DIALECTS } from '@fifthset/domain/text';
 import { PeriodPicker } from '../../components/progress/PeriodPicker';
 import { Button, CheckRow, RecordView, RowGroup, Screen, Section } from '../../components/ui';
 import { useExport, type ExportChoice } from '../../hooks/progress/useExport';
