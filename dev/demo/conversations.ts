@@ -26,7 +26,7 @@ export async function seedChats(club: DemoClub): Promise<void> {
   await talk(club, club.firstTeam.id, [
     [marta, 'Lift before practice today. The weights room is ours from four.'],
     [yuki, 'Can someone bring the second ball cart?'],
-    [freya, 'It’s in my car 🏐'],
+    [freya, 'It’s in my car.'],
   ]);
   await talk(club, await direct(marta, freya), [
     [marta, 'That’s a lot of beach this week. How is the knee?'],

@@ -10,12 +10,11 @@ async function takeAttendance(
   event: TeamEvent,
   turn: number,
 ): Promise<void> {
-  const marks = athletes.flatMap((athlete): AttendanceMark[] => {
+  const marks = athletes.map((athlete): AttendanceMark => {
     const userId = athlete.id;
-    if (!wasTraining(athlete, event.date, today))
-      return athlete.newDays ? [] : [{ userId, attendance: 'excused', minutes: null }];
+    if (!wasTraining(athlete, event.date, today)) return { userId, attendance: 'excused', minutes: null };
     const late = (athlete.age + turn) % 11 === 0;
-    return [{ userId, attendance: late ? 'late' : 'present', minutes: late ? event.durationMin - 20 : null }];
+    return { userId, attendance: late ? 'late' : 'present', minutes: late ? event.durationMin - 20 : null };
   });
   await coach.call('markAttendance', { eventId: event.id, marks });
 

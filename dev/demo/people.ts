@@ -21,7 +21,7 @@ export const CAST = {
   marta: { name: 'Marta Lindqvist', age: 41, role: 'coach' },
   jonas: { name: 'Jonas Okafor', age: 34, role: 'coach' },
 
-  ana: { name: 'Ana Ribeiro', age: 24 },
+  ana: { name: 'Ana Ribeiro', age: 24, ratio: 0.95 },
   freya: { name: 'Freya Dunmore', age: 27, strength: 1.2, ratio: 1.65 },
   yuki: { name: 'Yuki Hamada', age: 22, strength: 0.85, ratio: 1.4 },
   chiara: { name: 'Chiara Bellandi', age: 29, strength: 1.1, ratio: 1.1 },
