@@ -23,8 +23,9 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
   const user = useSignedInUser();
+  const { coachesByTeam, coachTeamIds } = useAccess();
   // A coach may also play in someone else's team.
-  const trains = Object.keys(useAccess().coachesByTeam).length > 0 || user.role === 'athlete';
+  const trains = Object.keys(coachesByTeam).length > 0 || user.role === 'athlete';
   const hour = new Date(useNow(10 * MINUTE_MS)).getHours();
 
   return (
@@ -54,7 +55,7 @@ export function HomeScreen(): ReactNode {
       <NextStepsSection />
       <TodayWorkoutSection />
       <TabataSection />
-      <FlaggedAthletesSection />
+      {coachTeamIds.length > 0 && <FlaggedAthletesSection />}
       {trains && <CheckInSection />}
       <TodayEventsSection />
       <UnreadChatsSection />

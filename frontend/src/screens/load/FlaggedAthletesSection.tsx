@@ -2,17 +2,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRatio } from '@fifthset/domain';
 import { explainBand } from '../../components/load/bands';
-import { IconTile, ListRow, RowGroup, Section, Text } from '../../components/ui';
+import { IconTile, ListRow, Notice, QueryView, RowGroup, Section, Text } from '../../components/ui';
 import { useCoachBoard } from '../../hooks/load/useCoachBoard';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 const MOST_SHOWN = 3;
 
+/** Never silent while it loads or has failed, which would read as all clear. */
 export function FlaggedAthletesSection(): ReactNode {
   const { t } = useTranslation('load');
   const navigation = useAppNavigation();
-  const flagged = useCoachBoard().data?.filter(({ band }) => band === 'high') ?? [];
-  if (flagged.length === 0) return null;
+  const board = useCoachBoard();
+  if (!board.data)
+    return (
+      <QueryView query={board} skeleton={[140]} compact>
+        {() => null}
+      </QueryView>
+    );
+
+  const flagged = board.data.filter(({ band }) => band === 'high');
+  if (flagged.length === 0) return board.data.length > 0 && <Notice tone="good" text={t('home.noneFlagged')} />;
 
   return (
     <Section
