@@ -6,7 +6,7 @@ import type { Loadable } from '../types/loadable';
 import type { Routes, TabRoutes } from '../types/routes';
 
 export type DeferredRoute = Exclude<keyof Routes | keyof TabRoutes, 'Tabs' | 'Home'>;
-type Screens = Partial<Record<`${DeferredRoute}Screen`, unknown>>;
+type Screens = Record<`${DeferredRoute}Screen`, unknown>;
 
 function loadScreens(): Promise<Screens> {
   return import('../screens').catch((cause: unknown) => {
