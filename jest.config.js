@@ -4,7 +4,11 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/test/phones/*.test.tsx'],
   modulePathIgnorePatterns: ['/\\.cache/', '<rootDir>/\\w+/dist/'],
   resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phones/nativeModules.ts'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/phones/nativeModules.ts',
+    '<rootDir>/test/phones/hermes.ts',
+  ],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
@@ -21,4 +25,4 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 180_000 };
+module.exports = { projects: [project('ios'), project('android')], maxWorkers: 2, testTimeout: 180_000 };

@@ -1,18 +1,22 @@
-import { documentPath, Refusal, runQuery, type CollectionName, type Doc, type Lookup } from '@fifthset/domain';
+import { documentPath, groupBy, Refusal, runQuery, type CollectionName, type Doc, type Lookup } from '@fifthset/domain';
 import type { Services } from '@fifthset/frontend/src/services/createServices';
 import { memoryStorage } from '../emulator/memoryStorage';
-import type { Tour } from '../tour/tour';
+import { readTour } from '../tour/tour';
 
-function answer<Name extends CollectionName>({ documents }: Tour, name: Name, lookup: Lookup) {
-  if ('key' in lookup) return [documents[documentPath(name, lookup.key)]].filter(Boolean) as Doc<Name>[];
+export const tour = readTour();
+const byCollection = groupBy(Object.keys(tour.documents), (path) => path.split('/').at(-2));
 
-  const inCollection = new RegExp(`${lookup.query.parentId ?? ''}(^|/)${name}/[^/]+$`);
-  const records = Object.entries(documents).flatMap(([path, record]) => (inCollection.test(path) ? [record] : []));
+function answer<Name extends CollectionName>(name: Name, lookup: Lookup) {
+  if ('key' in lookup) return [tour.documents[documentPath(name, lookup.key)]].filter(Boolean) as Doc<Name>[];
+
+  const { parentId } = lookup.query;
+  const paths = (byCollection.get(name) ?? []).filter((path) => !parentId || path.includes(`/${parentId}/`));
+  const records = paths.map((path) => tour.documents[path]);
   return runQuery(records, lookup.query) as Doc<Name>[];
 }
 
 /** Services that read the demo club from memory, as one of its people. Calls find no connection. */
-export function demoServices(tour: Tour, userId: string | null) {
+export function demoServices(userId: string | null) {
   const storage = memoryStorage();
   for (const entry of Object.entries(tour.storage)) void storage.setItem(...entry);
   const unreachable = () => Promise.reject(new Refusal('noConnection'));
@@ -24,10 +28,11 @@ export function demoServices(tour: Tour, userId: string | null) {
   const accounts: Partial<Services['accounts']> = {
     watch: (onChange) => later(() => onChange(userId)),
     currentUserId: () => userId,
+    isEmailVerified: async () => true,
   };
   const documents: Partial<Services['documents']> = {
-    watch: (name, lookup, { onData }) => later(() => onData(answer(tour, name, lookup))),
-    list: async (name, query) => answer(tour, name, { query }),
+    watch: (name, lookup, { onData }) => later(() => onData(answer(name, lookup))),
+    list: async (name, query) => answer(name, { query }),
   };
   return {
     accounts,

@@ -31,3 +31,6 @@ jest.mock('expo-audio', () => {
     useAudioRecorder: () => recorder,
   };
 });
+
+// Nor for Android's date dialogs, which the library looks for as it loads.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
