@@ -16,12 +16,12 @@ const schema = z.object({ text: z.string() });
 
 export function PastePlanScreen(): ReactNode {
   const { t } = useTranslation('planText');
-  const [checking, setChecking] = useState(false);
+  const [checked, setChecked] = useState<string | null>(null);
   const [refused, setRefused] = useState(false);
 
-  const form = useAppForm(schema, { text: '' }, (): Promise<void> => pasted.open());
+  const pasted = usePastedPlan(checked ?? '');
+  const form = useAppForm(schema, { text: '' }, pasted.open);
   const { value: text, onChange: setText } = useController({ control: form.control, name: 'text' }).field;
-  const pasted = usePastedPlan(checking ? text : '');
   useDiscardGuard(form);
 
   // Too much text never reaches the field, where laying it out would freeze a phone.
@@ -31,9 +31,14 @@ export function PastePlanScreen(): ReactNode {
     if (fits) setText(offered);
     return fits;
   }
-  const paste = usePaste((copied) => setChecking(offer(copied)));
 
-  if (checking) {
+  function check(next: string): void {
+    setText(next);
+    setChecked(next);
+  }
+  const paste = usePaste((copied) => offer(copied) && check(copied));
+
+  if (checked !== null) {
     return (
       <Screen
         title={t('title')}
@@ -44,14 +49,14 @@ export function PastePlanScreen(): ReactNode {
             size="small"
             icon="create-outline"
             label={t('editText')}
-            onPress={() => setChecking(false)}
+            onPress={() => setChecked(null)}
           />
         }
         footer={
           <SubmitButton form={form} size="large" label={t('open')} disabled={pasted.plan.content.items.length === 0} />
         }
       >
-        <PastePreview {...pasted} text={text} onChange={setText} />
+        <PastePreview {...pasted} text={checked} onChange={check} />
       </Screen>
     );
   }
@@ -59,7 +64,7 @@ export function PastePlanScreen(): ReactNode {
   return (
     <Screen
       title={t('title')}
-      footer={<Button size="large" label={t('check')} disabled={!text.trim()} onPress={() => setChecking(true)} />}
+      footer={<Button size="large" label={t('check')} disabled={!text.trim()} onPress={() => check(text)} />}
     >
       {!text && <Button variant="secondary" icon="clipboard-outline" label={t('paste')} onPress={paste.run} />}
       <Input
