@@ -5,6 +5,9 @@ type Comparison = '==' | '<' | '<=' | '>' | '>=';
 
 export type FieldOf<Name extends CollectionName> = Exclude<keyof Doc<Name>, 'id'> & string;
 
+/** The most values that Firestore takes in one `in` or `array-contains-any` filter. */
+export const MAX_FILTER_VALUES = 30;
+
 export type Filter<Field extends string = string> =
   | readonly [Field, Comparison | 'array-contains', Value]
   | readonly [Field, 'in' | 'array-contains-any', readonly Value[]];

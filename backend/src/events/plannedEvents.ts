@@ -1,9 +1,6 @@
-import { chunks, takesPartIn, unique, type Day, type TeamEvent } from '@fifthset/domain';
+import { chunks, MAX_FILTER_VALUES, takesPartIn, unique, type Day, type TeamEvent } from '@fifthset/domain';
 import { inParallel } from '../server/inParallel';
 import type { Reader } from '../server/reader';
-
-/** The most values that Firestore takes in one any-of filter. */
-const ANY_OF = 30;
 
 /** For each athlete, the events that she is expected at: not cancelled, not declined, each once, soonest first. */
 export async function plannedEvents(
@@ -13,7 +10,7 @@ export async function plannedEvents(
   to: Day,
 ): Promise<Map<string, TeamEvent[]>> {
   const inviting = (list: 'teamIds' | 'inviteeIds', ids: readonly string[]): Promise<TeamEvent[][]> =>
-    inParallel(chunks(ids, ANY_OF), (some) =>
+    inParallel(chunks(ids, MAX_FILTER_VALUES), (some) =>
       reader.list('events', {
         where: [
           [list, 'array-contains-any', some],
@@ -28,7 +25,7 @@ export async function plannedEvents(
   const found = (await Promise.all([inviting('teamIds', teamIds), inviting('inviteeIds', athleteIds)])).flat(2);
   const events = new Map(found.filter(({ cancelled }) => !cancelled).map((event) => [event.id, event]));
 
-  const refusals = await inParallel(chunks([...events.keys()], ANY_OF), (eventIds) =>
+  const refusals = await inParallel(chunks([...events.keys()], MAX_FILTER_VALUES), (eventIds) =>
     reader.list('rsvps', {
       where: [
         ['eventId', 'in', eventIds],

@@ -4,6 +4,7 @@ import {
   dailyLoadId,
   groupBy,
   lastForecastDay,
+  MAX_FILTER_VALUES,
   Refusal,
   seesHealthOf,
   sessionLoad,
@@ -18,7 +19,6 @@ import type { Handler } from '../server/area';
 import { inParallel } from '../server/inParallel';
 import type { Reader } from '../server/reader';
 import { dayInZone } from '../server/zones';
-import { MAX_IN_VALUES } from './readSources';
 
 type Planned = Outlook['planned'][number] & { athleteId: string };
 
@@ -26,7 +26,7 @@ type Planned = Outlook['planned'][number] & { athleteId: string };
 const PLANNED_EFFORT = ['workout.plannedRpe', 'workout.plannedMin'] as string[] as 'workout'[];
 
 async function openWorkouts(read: Reader, athleteIds: string[], from: Day, to: Day): Promise<Planned[]> {
-  const found = await inParallel(chunks(athleteIds, MAX_IN_VALUES), (some) =>
+  const found = await inParallel(chunks(athleteIds, MAX_FILTER_VALUES), (some) =>
     read.pick('assignments', ['athleteId', 'dueDate', ...PLANNED_EFFORT], {
       where: [
         ['athleteId', 'in', some],
@@ -84,7 +84,11 @@ export const forecastLoad: Handler<'forecastLoad'> = async (input, { caller, db,
   const ahead = groupBy([...workouts, ...events], ({ athleteId }) => athleteId);
 
   return athletes.map(({ summary, today }) => {
-    const planned = withinForecast(ahead.get(summary.id) ?? [], today).map(({ id, date, load }) => ({ id, date, load }));
+    const planned = withinForecast(ahead.get(summary.id) ?? [], today).map(({ id, date, load }) => ({
+      id,
+      date,
+      load,
+    }));
     const done = logged.get(summary.id)?.flatMap(({ sources }) => sources) ?? [];
     return { summary, today, planned: stillPlanned(planned, done) };
   });

@@ -3,6 +3,7 @@ import {
   eventSource,
   groupBy,
   isReplaced,
+  MAX_FILTER_VALUES,
   SESSION_LOAD_FIELDS,
   sessionSource,
   type Day,
@@ -11,9 +12,6 @@ import {
   type Query,
 } from '@fifthset/domain';
 import type { Reader } from '../server/reader';
-
-/** The most values that Firestore takes in one `in` filter. */
-export const MAX_IN_VALUES = 30;
 
 export interface DatedSource {
   date: Day;
@@ -33,7 +31,7 @@ async function readEvents(read: Reader, athleteId: string, query: Query<'partici
   });
   const eventIds = attended.map(({ eventId }) => eventId);
   const workouts = await Promise.all(
-    chunks(eventIds, MAX_IN_VALUES).map((some) =>
+    chunks(eventIds, MAX_FILTER_VALUES).map((some) =>
       read.pick('sessions', ['eventId'], { where: [...finishedBy(athleteId), ['eventId', 'in', some]] }),
     ),
   );
