@@ -33,6 +33,8 @@ export const outboxEntrySchema = z.object({
 });
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
 
+export type SessionEntry = OutboxEntry & { record: Doc<'sessions'> | null };
+
 export function writtenId(write: Write): string {
   return 'deleteId' in write ? write.deleteId : write.record.id;
 }

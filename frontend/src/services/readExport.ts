@@ -9,9 +9,9 @@ import {
   type Day,
   type Doc,
   type Filter,
-  type OutboxEntry,
   type Query,
   type Session,
+  type SessionEntry,
 } from '@fifthset/domain';
 import { loadRows, setRows, type ExportRow, type ExportTable } from '@fifthset/domain/text';
 import type { Documents } from './documents';
@@ -25,7 +25,7 @@ interface Scope {
   from: Day;
   today: Day;
   /** The athlete's sessions that the server lacks, or has not counted yet. */
-  local: readonly OutboxEntry[];
+  local: readonly SessionEntry[];
 }
 
 function since(athleteId: string, from: Day): Filter<'athleteId' | 'date'>[] {
@@ -52,8 +52,7 @@ async function readSets({ documents, athleteId, from, local }: Scope): Promise<E
 
 async function readLoad({ documents, athleteId, firstLoadOn, from, today, local }: Scope): Promise<ExportRow[]> {
   const stored = await documents.list('dailyLoad', { where: since(athleteId, addDays(from, -CHRONIC_DAYS)) });
-  const writes = local.map(({ id, updatedAt, record }) => ({ id, updatedAt, record: record as Session | null }));
-  return loadRows(withSessions(stored, writes), firstLoadOn, from, today);
+  return loadRows(withSessions(stored, local), firstLoadOn, from, today);
 }
 
 /** Always asks the server, so that a file is never silently incomplete. */

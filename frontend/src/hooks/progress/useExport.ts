@@ -5,9 +5,9 @@ import { useFeedback } from '../../context/feedback';
 import { useServices } from '../../context/services';
 import { readExport } from '../../services/readExport';
 import { saveCsv } from '../../services/saveCsv';
+import { useLocalSessions } from '../sync/useLocalSessions';
 import { useAction, type Action } from '../useAction';
 import { useToday } from '../useNow';
-import { useLocalSessions } from './useLocalSessions';
 
 export interface ExportChoice {
   table: ExportTable;

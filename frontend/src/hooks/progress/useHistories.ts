@@ -9,7 +9,7 @@ import {
   type SessionVersion,
 } from '@fifthset/domain';
 import type { Loadable } from '../../types/loadable';
-import { useLocalSessions } from './useLocalSessions';
+import { useLocalSessions } from '../sync/useLocalSessions';
 
 function versionOf({ id, updatedAt, record, sets }: OutboxEntry): SessionVersion {
   return { sessionId: id, updatedAt, histories: record ? historiesOfSession(record as Session, sets) : [] };
