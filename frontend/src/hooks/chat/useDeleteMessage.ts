@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../../context/feedback';
 import { useServices } from '../../context/services';
 import { useWorkspace } from '../../context/workspace';
-import { useAction, type Action } from '../useAction';
+import type { Action } from '../useAction';
+import { useConfirmedAction } from '../useConfirmedAction';
 import type { ThreadMessage } from './useThread';
 
 const STRIPPED = { deleted: true, text: null, mediaKey: null, durationSec: null };
@@ -10,21 +10,20 @@ const STRIPPED = { deleted: true, text: null, mediaKey: null, durationSec: null 
 /** A sent message leaves "Message deleted" behind, and the server removes its file. An unsent one just goes. */
 export function useDeleteMessage(message: ThreadMessage): Action {
   const { t } = useTranslation(['chat', 'common']);
-  const { confirm } = useFeedback();
   const { documents, media } = useServices();
   const { unsentMessages } = useWorkspace().stores;
 
-  return useAction(async () => {
-    const confirmed = await confirm({
+  return useConfirmedAction(
+    () => ({
       title: t('message.deleteTitle'),
       message: t(message.state ? 'message.discardMessage' : 'message.deleteMessage'),
       confirm: t('common:delete'),
-      destructive: true,
-    });
-    if (!confirmed) return;
-    if (!message.state) return documents.patch('messages', [message.conversationId, message.id], STRIPPED);
+    }),
+    async () => {
+      if (!message.state) return documents.patch('messages', [message.conversationId, message.id], STRIPPED);
 
-    if (message.uploaded && message.mediaKey) await media?.delete(message.mediaKey);
-    unsentMessages.setState(({ messages }) => ({ messages: messages.filter(({ id }) => id !== message.id) }));
-  });
+      if (message.uploaded && message.mediaKey) await media?.delete(message.mediaKey);
+      unsentMessages.setState(({ messages }) => ({ messages: messages.filter(({ id }) => id !== message.id) }));
+    },
+  );
 }

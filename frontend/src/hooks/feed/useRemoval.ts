@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { isCoachOf, type Poll, type Post, type PostComment } from '@fifthset/domain';
-import { useFeedback } from '../../context/feedback';
 import { useServices } from '../../context/services';
 import { useAccess } from '../../context/user';
-import { useAction } from '../useAction';
+import { useConfirmedAction } from '../useConfirmedAction';
 
 export type FeedRecord = Post | Poll | PostComment;
 
@@ -16,7 +15,6 @@ export function kindOf(record: FeedRecord): 'post' | 'poll' | 'comment' {
 export function useRemoval(record: FeedRecord, onRemoved?: () => void): (() => void) | null {
   const { t } = useTranslation(['feed', 'common']);
   const { call, documents } = useServices();
-  const { confirm } = useFeedback();
   const access = useAccess();
   const own = record.authorId === access.id;
   const kind = kindOf(record);
@@ -31,12 +29,13 @@ export function useRemoval(record: FeedRecord, onRemoved?: () => void): (() => v
     return own ? documents.remove('posts', id) : call('removePost', { postId: id });
   }
 
-  const { run } = useAction(async () => {
-    const question = { title: t(`${kind}.deleteTitle`), message: t(`${kind}.deleteMessage`) };
-    if (!(await confirm({ ...question, confirm: t('common:delete'), destructive: true }))) return;
-    await remove();
-    onRemoved?.();
-  });
+  const { run } = useConfirmedAction(
+    () => ({ title: t(`${kind}.deleteTitle`), message: t(`${kind}.deleteMessage`), confirm: t('common:delete') }),
+    async () => {
+      await remove();
+      onRemoved?.();
+    },
+  );
 
   return own || isCoachOf(access, record.teamId) ? run : null;
 }

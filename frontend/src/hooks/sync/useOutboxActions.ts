@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import type { OutboxEntry } from '@fifthset/domain';
-import { useFeedback } from '../../context/feedback';
 import { useWorkspace } from '../../context/workspace';
 import { useAction, type Action } from '../useAction';
+import { useConfirmedAction } from '../useConfirmedAction';
 
 export function useOutboxActions(): { syncNow: Action; discard: Action<[OutboxEntry]> } {
   const { t } = useTranslation('sync');
-  const { confirm } = useFeedback();
   const { sync, stores } = useWorkspace();
   const { outbox } = stores;
 
@@ -17,15 +16,10 @@ export function useOutboxActions(): { syncNow: Action; discard: Action<[OutboxEn
     await sync.flush();
   });
 
-  const discard = useAction(async ({ collection, id }: OutboxEntry) => {
-    const question = {
-      title: t('discardTitle'),
-      message: t('discardMessage'),
-      confirm: t('discard'),
-      destructive: true,
-    };
-    if (await confirm(question)) await outbox.update(collection, id, () => null);
-  });
+  const discard = useConfirmedAction<[OutboxEntry]>(
+    () => ({ title: t('discardTitle'), message: t('discardMessage'), confirm: t('discard') }),
+    ({ collection, id }) => outbox.update(collection, id, () => null),
+  );
 
   return { syncNow, discard };
 }
