@@ -27,16 +27,3 @@ export function contactsOf(userId: string, members: readonly Membership[], links
   contacts.delete(userId);
   return [...contacts.values()].sort((a, b) => compareNames(a.name, b.name));
 }
-
-function withoutCaseOrAccents(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
-/** Those whose names hold every typed word, in any order. */
-export function searchContacts<T extends { name: string }>(contacts: readonly T[], typed: string): T[] {
-  const words = withoutCaseOrAccents(typed).split(/[\s'’-]+/);
-  return contacts.filter(({ name }) => words.every((word) => withoutCaseOrAccents(name).includes(word)));
-}

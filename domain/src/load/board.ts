@@ -1,4 +1,4 @@
-import { addDays, DAY_MS, localDay, type Day } from '../common';
+import { addDays, DAY_MS, localDay, nameMatches, type Day } from '../common';
 import { compareNames } from '../teams/tree';
 import type { LoadSummary } from './records';
 import { ACUTE_DAYS, workload, type LoadHistory, type Workload } from './workload';
@@ -30,15 +30,8 @@ export function boardRows(summaries: readonly LoadSummary[], now: number): Board
     );
 }
 
-/** The athletes whose names hold every typed word, whatever the case and the accents. */
 export function searchBoard(rows: readonly BoardRow[], typed: string): BoardRow[] {
-  const plain = (text: string): string =>
-    text
-      .normalize('NFD')
-      .replace(/[\u0300-\u036f]/g, '')
-      .toLowerCase();
-  const words = plain(typed).match(/\S+/g) ?? [];
-  return rows.filter(({ summary }) => words.every((word) => plain(summary.name).includes(word)));
+  return rows.filter(({ summary }) => nameMatches(summary.name, typed));
 }
 
 /** How the ratio has moved since a week ago. Null unless there was one then and is one now. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { isMinor, noAccess, participantsOf, searchContacts, unreadIn, type Access } from '@fifthset/domain';
+import { isMinor, noAccess, participantsOf, searchPeople, unreadIn, type Access } from '@fifthset/domain';
 
 const NOW = 1000;
 const IDS = ['father', 'b', 'c', 'd'];
@@ -54,5 +54,5 @@ test('unread messages are those from others after the read mark', () => {
 });
 
 test.each(['zoe', ' O’NEILL  zoë ', "o'n"])('%j finds Zoë O’Neill', (typed) => {
-  expect(searchContacts([{ name: 'Ida Berg' }, { name: 'Zoë O’Neill' }], typed)).toEqual([{ name: 'Zoë O’Neill' }]);
+  expect(searchPeople([{ name: 'Ida Berg' }, { name: 'Zoë O’Neill' }], typed)).toEqual([{ name: 'Zoë O’Neill' }]);
 });

@@ -1,3 +1,5 @@
+import { withoutCaseOrAccents } from '../../common';
+
 const SHORTHAND = new Map([
   ['bb', 'barbell'],
   ['cmj', 'countermovement jump'],
@@ -11,10 +13,8 @@ const SHORTHAND = new Map([
 
 /** A name's words without case, accents, punctuation or plural endings. */
 function wordsOf(name: string): string[] {
-  return name
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'’]/g, '')
+  return withoutCaseOrAccents(name)
+    .replace(/['’]/g, '')
     .split(/[\s\-–—_/.,()]+/)
     .map((word) => word.replace(/(ss)es$|([^s])s$/, '$1$2'))
     .flatMap((word) => (SHORTHAND.get(word) ?? word).split(' '))

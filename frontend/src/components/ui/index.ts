@@ -23,6 +23,7 @@ export * from './QueryList';
 export * from './QueryView';
 export * from './Screen';
 export * from './ScreenHeader';
+export * from './SearchInput';
 export * from './Section';
 export * from './Segmented';
 export * from './Sheet';

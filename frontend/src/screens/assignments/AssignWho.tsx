@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { getsPlan, targetWithAthleteToggled, targetWithTeamToggled, type Team } from '@fifthset/domain';
+import { getsPlan, searchPeople, targetWithAthleteToggled, targetWithTeamToggled, type Team } from '@fifthset/domain';
 import {
   Avatar,
   CheckRow,
   EmptyState,
   IconTile,
-  Input,
   RowGroup,
+  SearchInput,
   Section,
   Stack,
   Text,
@@ -20,13 +20,6 @@ import type { Athlete } from '../../types/assignments';
 import { joinFacts } from '../../utils/text';
 
 const SEARCH_FROM = 12;
-
-function searchable(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s]/g, '')
-    .toLowerCase();
-}
 
 interface Props {
   draft: AssignDraft;
@@ -68,24 +61,14 @@ export function AssignWho({ draft: { target, setTarget, recipients }, teams, ath
         </Text>
       </Section>
       <Section title={t('who.athletes', { count: recipients.length })}>
-        {athletes.length >= SEARCH_FROM && (
-          <Input
-            label={t('who.search')}
-            hideLabel
-            placeholder={t('who.search')}
-            icon="search"
-            autoCorrect={false}
-            value={search}
-            onChange={setSearch}
-          />
-        )}
+        {athletes.length >= SEARCH_FROM && <SearchInput label={t('who.search')} value={search} onChange={setSearch} />}
       </Section>
     </Stack>
   );
 
   return (
     <FlatList
-      data={[...athletes, self].filter(({ name }) => searchable(name).includes(searchable(search)))}
+      data={searchPeople([...athletes, self], search)}
       keyExtractor={({ id }) => id}
       renderItem={({ item: athlete }) => (
         <CheckRow

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { searchContacts } from '@fifthset/domain';
-import { Avatar, IconTile, Input, ListRow, QueryList, RowGroup, Screen } from '../../components/ui';
+import { searchPeople } from '@fifthset/domain';
+import { Avatar, IconTile, ListRow, QueryList, RowGroup, Screen, SearchInput } from '../../components/ui';
 import { colors } from '../../constants/theme';
 import { useAccess } from '../../context/user';
 import { useContacts } from '../../hooks/chat/useContacts';
@@ -19,7 +19,7 @@ export function NewChatScreen(): ReactNode {
   const [search, setSearch] = useState('');
   const [grouping, setGrouping] = useState(false);
 
-  const contacts = mapLoadable(useContacts(), (all) => searchContacts(all, search));
+  const contacts = mapLoadable(useContacts(), (all) => searchPeople(all, search));
   const absence = search.trim() ? 'noMatch' : 'nobody';
 
   return (
@@ -33,15 +33,7 @@ export function NewChatScreen(): ReactNode {
         skeleton={[56, 56, 56, 56]}
         header={
           <>
-            <Input
-              hideLabel
-              icon="search"
-              label={t('new.search')}
-              placeholder={t('new.search')}
-              autoCorrect={false}
-              value={search}
-              onChange={setSearch}
-            />
+            <SearchInput label={t('new.search')} value={search} onChange={setSearch} />
             {teams.length > 0 && !search && (
               <RowGroup>
                 <ListRow

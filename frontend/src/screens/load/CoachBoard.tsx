@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { searchBoard } from '@fifthset/domain';
 import { AthleteLoadRow } from '../../components/load/AthleteLoadRow';
 import { BandCounts } from '../../components/load/BandCounts';
-import { Button, Chips, IconButton, Input, QueryList, Screen, type EmptyStateProps } from '../../components/ui';
+import { Button, Chips, IconButton, QueryList, Screen, SearchInput, type EmptyStateProps } from '../../components/ui';
 import { useAccess } from '../../context/user';
 import { useCoachBoard } from '../../hooks/load/useCoachBoard';
 import { mapLoadable } from '../../hooks/loadables';
@@ -76,15 +76,7 @@ export function CoachBoard(): ReactNode {
             <MissingAttendanceNotice teamId={teamId} />
             {!!squad.data?.length && <BandCounts rows={squad.data} />}
             {(!!typed || (squad.data?.length ?? 0) >= SEARCH_FROM) && (
-              <Input
-                hideLabel
-                icon="search"
-                label={t('board.search')}
-                placeholder={t('board.search')}
-                autoCorrect={false}
-                value={typed}
-                onChange={setTyped}
-              />
+              <SearchInput label={t('board.search')} value={typed} onChange={setTyped} />
             )}
           </>
         }

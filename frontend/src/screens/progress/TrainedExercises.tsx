@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { compareNames, searchExercises, type ExerciseRecord } from '@fifthset/domain';
 import { RecordRow } from '../../components/progress/RecordRow';
-import { IconButton, Input, QueryList, Screen } from '../../components/ui';
+import { IconButton, QueryList, Screen, SearchInput } from '../../components/ui';
 import { mapLoadable } from '../../hooks/loadables';
 import { useExerciseRecords } from '../../hooks/progress/useExerciseRecords';
 import type { ViewedAthlete } from '../../hooks/progress/useViewedAthlete';
@@ -45,17 +45,7 @@ export function TrainedExercises({ athlete }: { athlete: ViewedAthlete }): React
       <QueryList
         query={found}
         header={
-          !!(search || found.data?.length) && (
-            <Input
-              label={t('search')}
-              placeholder={t('search')}
-              hideLabel
-              icon="search"
-              autoCorrect={false}
-              value={search}
-              onChange={setSearch}
-            />
-          )
+          !!(search || found.data?.length) && <SearchInput label={t('search')} value={search} onChange={setSearch} />
         }
         empty={
           search
