@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
   addDays,
   dayRange,
@@ -10,9 +10,8 @@ import {
   type Day,
   type LoadSource,
 } from '@fifthset/domain';
-import { colors, corners } from '../../constants/theme';
 import { formatRelativeDay } from '../../utils/dates';
-import { IconButton, Row, Text } from '../ui';
+import { Pager, Text } from '../ui';
 import { BarChart } from '../ui/charts/BarChart';
 import { ChartCard } from '../ui/charts/ChartCard';
 import { formatLoad } from './bands';
@@ -44,23 +43,11 @@ export function DailyLoadCard({ load: { sources, today }, from, openerOf }: Prop
   return (
     <ChartCard title={t('day.title')} explanation={t('day.explanation')}>
       <BarChart label={t('day.title')} series={series} selected={chosen} onSelect={setPicked} />
-      <Row style={styles.stepper}>
-        <IconButton
-          icon="chevron-back"
-          label={t('day.previous')}
-          disabled={chosen <= from}
-          onPress={() => setPicked(addDays(chosen, -1))}
-        />
-        <Text variant="strong" aria-live="polite" center grow>
-          {t('day.total', { day: formatRelativeDay(chosen, today), load: formatLoad(totalLoad(parts)) })}
-        </Text>
-        <IconButton
-          icon="chevron-forward"
-          label={t('day.next')}
-          disabled={chosen >= today}
-          onPress={() => setPicked(addDays(chosen, 1))}
-        />
-      </Row>
+      <Pager
+        title={t('day.total', { day: formatRelativeDay(chosen, today), load: formatLoad(totalLoad(parts)) })}
+        previous={{ label: t('day.previous'), disabled: chosen <= from, onPress: () => setPicked(addDays(chosen, -1)) }}
+        next={{ label: t('day.next'), disabled: chosen >= today, onPress: () => setPicked(addDays(chosen, 1)) }}
+      />
       <View>
         {parts.map((source) => (
           <SourceRow key={source.id} source={source} onPress={openerOf(source)} />
@@ -74,5 +61,3 @@ export function DailyLoadCard({ load: { sources, today }, from, openerOf }: Prop
     </ChartCard>
   );
 }
-
-const styles = StyleSheet.create({ stepper: { borderRadius: corners.control, backgroundColor: colors.raised } });

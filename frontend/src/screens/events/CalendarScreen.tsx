@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CALENDAR_VIEWS, calendarPage, turnPage, type CalendarView } from '@fifthset/domain';
 import { MonthGrid } from '../../components/events/MonthGrid';
-import { Button, IconButton, QueryView, Row, Screen, Segmented, Stack, Text } from '../../components/ui';
+import { Button, IconButton, Pager, QueryView, Screen, Segmented, Stack } from '../../components/ui';
 import { useAccess } from '../../context/user';
 import { useCalendarEntries } from '../../hooks/events/useCalendarEntries';
 import { useToday } from '../../hooks/useNow';
@@ -53,23 +53,16 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactNo
           value={view}
           onChange={setView}
         />
-        <Row>
-          <IconButton
-            icon="chevron-back"
-            label={t(`calendar.${view}.previous`)}
-            onPress={() => setSelected(turnPage(view, selected, -1))}
-          />
-          <Text role="heading" aria-level={2} variant="heading" center grow>
-            {view === 'month'
+        <Pager
+          heading
+          title={
+            view === 'month'
               ? formatDay(selected, 'month')
-              : t('calendar.span', { from: formatDay(from, 'dayMonth'), to: formatDay(to, 'dayMonth') })}
-          </Text>
-          <IconButton
-            icon="chevron-forward"
-            label={t(`calendar.${view}.next`)}
-            onPress={() => setSelected(turnPage(view, selected, 1))}
-          />
-        </Row>
+              : t('calendar.span', { from: formatDay(from, 'dayMonth'), to: formatDay(to, 'dayMonth') })
+          }
+          previous={{ label: t(`calendar.${view}.previous`), onPress: () => setSelected(turnPage(view, selected, -1)) }}
+          next={{ label: t(`calendar.${view}.next`), onPress: () => setSelected(turnPage(view, selected, 1)) }}
+        />
         {view === 'month' && (
           <MonthGrid days={days} entries={entries.data} today={today} selected={selected} onSelect={setSelected} />
         )}

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card, Icon, Row, Text } from '../../components/ui';
-import { spacing } from '../../constants/theme';
+import { Shortcuts } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 const LINKS = [
@@ -17,20 +15,12 @@ export function AthleteLinks({ athleteId }: { athleteId: string }): ReactNode {
   const navigation = useAppNavigation();
 
   return (
-    <Row style={styles.links}>
-      {LINKS.map(([route, icon]) => (
-        <Card key={route} onPress={() => navigation.navigate(route, { athleteId })} style={styles.link}>
-          <Icon name={icon} size={22} ink="brand" />
-          <Text variant="small" center>
-            {t(`links.${route}`)}
-          </Text>
-        </Card>
-      ))}
-    </Row>
+    <Shortcuts
+      items={LINKS.map(([route, icon]) => ({
+        icon,
+        label: t(`links.${route}`),
+        onPress: () => navigation.navigate(route, { athleteId }),
+      }))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  links: { alignItems: 'stretch' },
-  link: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingHorizontal: 0, paddingVertical: spacing.md },
-});

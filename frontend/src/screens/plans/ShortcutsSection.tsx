@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Shortcuts } from '../../components/plans/Shortcuts';
-import { Button, Stack } from '../../components/ui';
+import { chunks } from '@fifthset/domain';
+import { Button, Shortcuts, Stack } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsCoach } from '../../hooks/useIsCoach';
 import { useStartWorkout } from '../../hooks/workouts/useStartWorkout';
@@ -25,16 +25,17 @@ export function ShortcutsSection(): ReactNode {
   const navigation = useAppNavigation();
   const start = useStartWorkout();
   const routes = useIsCoach() ? [...FOR_COACHES, ...FOR_EVERYONE] : FOR_EVERYONE;
+  const shortcuts = routes.map(([route, icon]) => ({
+    icon,
+    label: t(`shortcuts.${route}`),
+    onPress: () => navigation.navigate(route),
+  }));
 
   return (
     <Stack gap="sm">
-      <Shortcuts
-        shortcuts={routes.map(([route, icon]) => ({
-          icon,
-          label: t(`shortcuts.${route}`),
-          onPress: () => navigation.navigate(route),
-        }))}
-      />
+      {chunks(shortcuts, Math.ceil(shortcuts.length / 2)).map((row, index) => (
+        <Shortcuts key={index} items={row} />
+      ))}
       <Button variant="secondary" icon="play" label={t('shortcuts.emptyWorkout')} onPress={() => start.empty()} />
     </Stack>
   );

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isCoachOf, isMemberOf } from '@fifthset/domain';
-import { Shortcuts } from '../../components/teams/Shortcuts';
-import { Notice, Stack } from '../../components/ui';
+import { Notice, Shortcuts, Stack } from '../../components/ui';
 import { useAccess } from '../../context/user';
 import { useOpenChat } from '../../hooks/chat/useOpenChat';
 import { useAppNavigation } from '../../hooks/useAppNavigation';

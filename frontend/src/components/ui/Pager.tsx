@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { IconButton, Row, Stack, Text } from '../ui';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
 
 interface Turn {
   label: string;
@@ -9,19 +11,27 @@ interface Turn {
 
 interface Props {
   title: string;
+  /** The title heads what follows it on the screen. */
+  heading?: boolean;
   detail?: string;
   previous: Turn;
   next: Turn;
 }
 
-export function Pager({ title, detail, previous, next }: Props): ReactNode {
+export function Pager({ title, heading, detail, previous, next }: Props): ReactNode {
   return (
     <Row>
       <IconButton {...previous} icon="chevron-back" variant="raised" />
       <Stack gap="none" grow aria-live="polite">
-        <Text variant="strong" center>
-          {title}
-        </Text>
+        {heading ? (
+          <Text role="heading" aria-level={2} variant="heading" center>
+            {title}
+          </Text>
+        ) : (
+          <Text variant="strong" center>
+            {title}
+          </Text>
+        )}
         {!!detail && (
           <Text variant="small" ink="secondary" center>
             {detail}

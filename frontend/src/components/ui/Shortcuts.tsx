@@ -1,16 +1,28 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, corners, spacing } from '../../constants/theme';
-import { Icon, Row, Text, Touchable, type MenuItem } from '../ui';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** From this many tiles on, a small phone has room only for small labels. */
+const CROWDED = 4;
+
+interface Shortcut {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+}
 
 /** A row of equal tiles, each leading to another screen. */
-export function Shortcuts({ items }: { items: readonly MenuItem[] }): ReactNode {
+export function Shortcuts({ items }: { items: readonly Shortcut[] }): ReactNode {
   return (
     <Row>
       {items.map(({ label, icon, onPress }) => (
-        <Touchable key={label} onPress={onPress} style={styles.tile}>
+        <Touchable key={label} haptic="light" onPress={onPress} style={styles.tile}>
           <Icon name={icon} size={22} ink="brand" />
-          <Text variant="smallStrong" center>
+          <Text variant={items.length < CROWDED ? 'smallStrong' : 'caption'} center>
             {label}
           </Text>
         </Touchable>
