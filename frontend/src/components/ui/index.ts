@@ -19,6 +19,7 @@ export * from './Menu';
 export * from './Notice';
 export * from './NumberInput';
 export * from './Pager';
+export * from './PendingScreen';
 export * from './ProgressBar';
 export * from './QueryList';
 export * from './QueryView';

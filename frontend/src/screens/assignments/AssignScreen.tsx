@@ -4,7 +4,7 @@ import type { Plan, Team } from '@fifthset/domain';
 import { DatesCard } from '../../components/assignments/DatesCard';
 import { ScheduleFields } from '../../components/assignments/ScheduleFields';
 import { StepDots } from '../../components/assignments/StepDots';
-import { Button, Notice, Row, Screen } from '../../components/ui';
+import { Button, Notice, PendingScreen, Row, Screen } from '../../components/ui';
 import { useAccess } from '../../context/user';
 import { useAssignDraft } from '../../hooks/assignments/useAssignDraft';
 import { useCoachedAthletes } from '../../hooks/assignments/useAthletes';
@@ -15,7 +15,6 @@ import type { Athlete } from '../../types/assignments';
 import type { ScreenProps } from '../../types/routes';
 import { AssignPreview } from './AssignPreview';
 import { AssignWho } from './AssignWho';
-import { WhenLoaded } from './WhenLoaded';
 
 function AssignSteps({ plan, teams, athletes }: { plan: Plan; teams: Team[]; athletes: Athlete[] }): ReactNode {
   const { t } = useTranslation(['assignments', 'common']);
@@ -76,10 +75,8 @@ export function AssignScreen({ route }: ScreenProps<'Assign'>): ReactNode {
     teams: useTeams(useAccess().coachTeamIds),
     athletes: useCoachedAthletes(),
   });
+  const loaded = mapLoadable(parts, ({ plan, ...rest }) => plan && { plan, ...rest });
+  if (!loaded.data) return <PendingScreen title={t('assign.title')} query={loaded} />;
 
-  return (
-    <WhenLoaded title={t('assign.title')} query={mapLoadable(parts, ({ plan, ...rest }) => plan && { plan, ...rest })}>
-      {(loaded) => <AssignSteps {...loaded} />}
-    </WhenLoaded>
-  );
+  return <AssignSteps {...loaded.data} />;
 }

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { managesAssignment, standingOf, type Assignment } from '@fifthset/domain';
 import { StandingBadge } from '../../components/assignments/StandingBadge';
-import { Button, Row, Screen, Stack, Text } from '../../components/ui';
+import { Button, PendingScreen, Row, Screen, Stack, Text } from '../../components/ui';
 import { useAccess } from '../../context/user';
 import { useAssignment } from '../../hooks/assignments/useAssignment';
 import { useViewedAthlete } from '../../hooks/assignments/useAthletes';
@@ -17,7 +17,6 @@ import { AssignmentMenu } from './AssignmentMenu';
 import { AssignmentResult } from './AssignmentResult';
 import { SkipNotice } from './SkipNotice';
 import { SkipSheet } from './SkipSheet';
-import { WhenLoaded } from './WhenLoaded';
 
 function AthleteActions({ assignment }: { assignment: Assignment }): ReactNode {
   const { t } = useTranslation('assignments');
@@ -81,19 +80,16 @@ function AssignmentDetail(view: AssignmentView): ReactNode {
 }
 
 function OfAthlete({ assignment }: { assignment: Assignment }): ReactNode {
-  return (
-    <WhenLoaded title={assignment.workout.name} query={useViewedAthlete(assignment.athleteId)}>
-      {(athlete) => <AssignmentDetail assignment={assignment} athlete={athlete} />}
-    </WhenLoaded>
-  );
+  const athlete = useViewedAthlete(assignment.athleteId);
+  if (!athlete.data) return <PendingScreen title={assignment.workout.name} query={athlete} />;
+
+  return <AssignmentDetail assignment={assignment} athlete={athlete.data} />;
 }
 
 export function AssignmentScreen({ route }: ScreenProps<'Assignment'>): ReactNode {
   const { t } = useTranslation('assignments');
+  const assignment = useAssignment(route.params.assignmentId);
+  if (!assignment.data) return <PendingScreen title={t('workout.title')} query={assignment} />;
 
-  return (
-    <WhenLoaded title={t('workout.title')} query={useAssignment(route.params.assignmentId)}>
-      {(assignment) => <OfAthlete assignment={assignment} />}
-    </WhenLoaded>
-  );
+  return <OfAthlete assignment={assignment.data} />;
 }

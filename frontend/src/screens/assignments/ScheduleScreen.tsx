@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupBy, standingOf, type Assignment, type Day } from '@fifthset/domain';
 import { AssignmentCard } from '../../components/assignments/AssignmentCard';
-import { QueryList, Screen, Segmented } from '../../components/ui';
+import { PendingScreen, QueryList, Screen, Segmented } from '../../components/ui';
 import { useSignedInUser } from '../../context/user';
 import { useViewedAthlete } from '../../hooks/assignments/useAthletes';
 import { SCHEDULE_WEEKS_BACK, useSchedule } from '../../hooks/assignments/useSchedule';
@@ -11,7 +11,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { ViewedAthlete } from '../../types/assignments';
 import type { ScreenProps } from '../../types/routes';
 import { SyncNotice } from '../sync/SyncNotice';
-import { WhenLoaded } from './WhenLoaded';
 
 const VIEWS = ['upcoming', 'missed', 'recent'] as const;
 type View = (typeof VIEWS)[number];
@@ -73,10 +72,8 @@ function AthleteSchedule({ athlete }: { athlete: ViewedAthlete }): ReactNode {
 export function ScheduleScreen({ route }: ScreenProps<'Schedule'>): ReactNode {
   const { t } = useTranslation('assignments');
   const user = useSignedInUser();
+  const athlete = useViewedAthlete(route.params?.athleteId ?? user.id);
+  if (!athlete.data) return <PendingScreen title={t('schedule.title')} query={athlete} />;
 
-  return (
-    <WhenLoaded title={t('schedule.title')} query={useViewedAthlete(route.params?.athleteId ?? user.id)}>
-      {(athlete) => <AthleteSchedule athlete={athlete} />}
-    </WhenLoaded>
-  );
+  return <AthleteSchedule athlete={athlete.data} />;
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips, IconButton, Screen } from '../../components/ui';
+import { Chips, IconButton, PendingScreen, Screen } from '../../components/ui';
 import { useAccess } from '../../context/user';
 import { useTeams } from '../../hooks/teams/useTeams';
 import type { Lift, MaxEntry } from '../../types/assignments';
@@ -8,7 +8,6 @@ import type { ScreenProps } from '../../types/routes';
 import { ExercisePicker } from '../exercises/ExercisePicker';
 import { OwnMaxes, TeamMaxes } from './MaxLists';
 import { MaxSheet } from './MaxSheet';
-import { WhenLoaded } from './WhenLoaded';
 
 export function WorkingMaxesScreen({ route }: ScreenProps<'WorkingMaxes'>): ReactNode {
   const { t } = useTranslation('assignments');
@@ -17,41 +16,33 @@ export function WorkingMaxesScreen({ route }: ScreenProps<'WorkingMaxes'>): Reac
   const [added, setAdded] = useState<Lift[]>([]);
   const [picking, setPicking] = useState(false);
   const [editing, setEditing] = useState<MaxEntry | null>(null);
+  const coached = useTeams(useAccess().coachTeamIds);
+  const teams = coached.data;
+  if (!teams) return <PendingScreen title={t('maxes.title')} query={coached} />;
+
+  const team = teamId === null ? undefined : (teams.find(({ id }) => id === teamId) ?? teams[0]);
+  const options = [...teams.map(({ id, name }) => ({ value: id, label: name })), { value: null, label: t('myself') }];
+  const chips = teams.length > 0 && (
+    <Chips filter label={t('team')} options={options} value={team?.id ?? null} onChange={setTeamId} />
+  );
+  const list = { added, chips, onEdit: setEditing };
 
   return (
-    <WhenLoaded title={t('maxes.title')} query={useTeams(useAccess().coachTeamIds)}>
-      {(teams) => {
-        const team = teamId === null ? undefined : (teams.find(({ id }) => id === teamId) ?? teams[0]);
-        const options = [
-          ...teams.map(({ id, name }) => ({ value: id, label: name })),
-          { value: null, label: t('myself') },
-        ];
-        const chips = teams.length > 0 && (
-          <Chips filter label={t('team')} options={options} value={team?.id ?? null} onChange={setTeamId} />
-        );
-        const list = { added, chips, onEdit: setEditing };
-
-        return (
-          <Screen
-            title={t('maxes.title')}
-            scroll={false}
-            wide={!!team}
-            floating={
-              <IconButton variant="floating" icon="add" label={t('maxes.add')} onPress={() => setPicking(true)} />
-            }
-          >
-            {team ? <TeamMaxes key={`${team.id} ${added.length}`} team={team} {...list} /> : <OwnMaxes {...list} />}
-            {picking && (
-              <ExercisePicker
-                multiple
-                onPick={(picked) => setAdded([...picked, ...added])}
-                onClose={() => setPicking(false)}
-              />
-            )}
-            {editing && <MaxSheet entry={editing} onClose={() => setEditing(null)} />}
-          </Screen>
-        );
-      }}
-    </WhenLoaded>
+    <Screen
+      title={t('maxes.title')}
+      scroll={false}
+      wide={!!team}
+      floating={<IconButton variant="floating" icon="add" label={t('maxes.add')} onPress={() => setPicking(true)} />}
+    >
+      {team ? <TeamMaxes key={`${team.id} ${added.length}`} team={team} {...list} /> : <OwnMaxes {...list} />}
+      {picking && (
+        <ExercisePicker
+          multiple
+          onPick={(picked) => setAdded([...picked, ...added])}
+          onClose={() => setPicking(false)}
+        />
+      )}
+      {editing && <MaxSheet entry={editing} onClose={() => setEditing(null)} />}
+    </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Conversation } from '@fifthset/domain';
-import { IconButton, Notice, RecordView, Screen } from '../../components/ui';
+import { IconButton, Notice, PendingScreen, Screen } from '../../components/ui';
 import { useSignedInUser } from '../../context/user';
 import { useMarkRead } from '../../hooks/chat/useMarkRead';
 import { useMessageSender } from '../../hooks/chat/useMessageSender';
@@ -57,9 +57,5 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
   const conversation = useDocument('conversations', route.params.conversationId);
   if (conversation.data) return <OpenConversation key={conversation.data.id} conversation={conversation.data} />;
 
-  return (
-    <Screen title={t('thread.title')}>
-      <RecordView query={conversation}>{() => null}</RecordView>
-    </Screen>
-  );
+  return <PendingScreen title={t('thread.title')} query={conversation} />;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Refusal, runsEvent, type TeamEvent } from '@fifthset/domain';
-import { RecordView, Screen } from '../../components/ui';
+import { PendingScreen } from '../../components/ui';
 import { useAccess } from '../../context/user';
 import { useEvent } from '../../hooks/events/useEvents';
 
@@ -20,10 +20,9 @@ export function WithEvent({ eventId, title, forCoach, children }: Props): ReactN
   if (event.data && (!forCoach || runsEvent(event.data, access))) return children(event.data);
 
   return (
-    <Screen title={title}>
-      <RecordView query={event.data ? { ...event, data: undefined, error: new Refusal('notAllowed') } : event}>
-        {() => null}
-      </RecordView>
-    </Screen>
+    <PendingScreen
+      title={title}
+      query={event.data ? { ...event, data: undefined, error: new Refusal('notAllowed') } : event}
+    />
   );
 }

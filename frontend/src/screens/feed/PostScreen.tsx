@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { commentDraftSchema, isMemberOf, type Conversation, type Post } from '@fifthset/domain';
-import { Card, QueryList, RecordView, Screen, Section, Text } from '../../components/ui';
+import { Card, PendingScreen, QueryList, Screen, Section, Text } from '../../components/ui';
 import { useAccess } from '../../context/user';
 import { usePublish } from '../../hooks/feed/usePublish';
 import { useTeamConversation } from '../../hooks/feed/useTeamConversation';
@@ -69,11 +69,5 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactNode {
   const team = useTeamConversation(post.data?.teamId);
   if (post.data && team.data) return <OpenPost key={post.data.id} post={post.data} team={team.data} />;
 
-  return (
-    <Screen title={t('post.title')}>
-      <RecordView<unknown> query={post.data ? team : post} skeleton={[160, 96]}>
-        {() => null}
-      </RecordView>
-    </Screen>
-  );
+  return <PendingScreen title={t('post.title')} query={post.data ? team : post} skeleton={[160, 96]} />;
 }

@@ -8,7 +8,7 @@ import {
   Field,
   Input,
   NumberInput,
-  RecordView,
+  PendingScreen,
   Row,
   Screen,
   Stack,
@@ -56,9 +56,5 @@ export function ActivityScreen({ route: { params } }: ScreenProps<'Activity'>): 
   );
   if (saved.data || !params?.sessionId) return <ActivityForm saved={saved.data ?? null} />;
 
-  return (
-    <Screen title={t('activity.title')}>
-      <RecordView query={saved}>{() => null}</RecordView>
-    </Screen>
-  );
+  return <PendingScreen title={t('activity.title')} query={saved} />;
 }

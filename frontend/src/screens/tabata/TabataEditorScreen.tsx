@@ -9,7 +9,7 @@ import {
   type NamedTabata,
   type TabataTemplate,
 } from '@fifthset/domain';
-import { Field, Figures, Input, NumberInput, RecordView, Row, Screen, SubmitButton } from '../../components/ui';
+import { Field, Figures, Input, NumberInput, PendingScreen, Row, Screen, SubmitButton } from '../../components/ui';
 import { mapLoadable } from '../../hooks/loadables';
 import { useTabataTemplateActions, useTabataTemplates } from '../../hooks/tabata/useTabataTemplates';
 import { useAppForm } from '../../hooks/useAppForm';
@@ -71,9 +71,5 @@ export function TabataEditorScreen({ route }: ScreenProps<'TabataEditor'>): Reac
   const template = mapLoadable(useTabataTemplates(), (all) => all.find(({ id }) => id === templateId) ?? null);
   if (!templateId || template.data) return <Editor template={template.data ?? undefined} />;
 
-  return (
-    <Screen title={t('editor.edit')}>
-      <RecordView query={template}>{() => null}</RecordView>
-    </Screen>
-  );
+  return <PendingScreen title={t('editor.edit')} query={template} />;
 }

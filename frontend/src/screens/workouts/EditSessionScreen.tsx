@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { DateInput, Field, Input, RecordView, Row, Screen, SubmitButton } from '../../components/ui';
+import { DateInput, Field, Input, PendingScreen, Row, Screen, SubmitButton } from '../../components/ui';
 import { RatingFields } from '../../components/workouts/RatingFields';
 import { useSignedInUser } from '../../context/user';
 import { mapLoadable } from '../../hooks/loadables';
@@ -65,11 +65,7 @@ function Correction({ sessionId }: { sessionId: string }): ReactNode {
   if (!opened && detail.data) setOpened(detail.data);
   if (opened) return <PastWorkoutEditor saved={opened} />;
 
-  return (
-    <Screen title={t('edit.correct')}>
-      <RecordView query={detail}>{() => null}</RecordView>
-    </Screen>
-  );
+  return <PendingScreen title={t('edit.correct')} query={detail} />;
 }
 
 export function EditSessionScreen({ route }: ScreenProps<'EditSession'>): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NewBests } from '../../components/progress/NewBests';
-import { Button, Card, IconButton, Notice, RecordView, Row, Screen, Section, Text } from '../../components/ui';
+import { Button, Card, IconButton, Notice, PendingScreen, Row, Screen, Section, Text } from '../../components/ui';
 import { SessionFigures } from '../../components/workouts/SessionFigures';
 import { SetsTable } from '../../components/workouts/SetsTable';
 import { useSignedInUser } from '../../context/user';
@@ -105,11 +105,5 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
   const detail = useSession(route.params.sessionId);
   if (detail.data) return <Summary {...detail.data} />;
 
-  return (
-    <Screen title={t('defaultName')}>
-      <RecordView query={detail} skeleton={[200, 96, 160]}>
-        {() => null}
-      </RecordView>
-    </Screen>
-  );
+  return <PendingScreen title={t('defaultName')} query={detail} skeleton={[200, 96, 160]} />;
 }

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { field, fromPlanDraft, MAX_SETS_PER_WORKOUT } from '@fifthset/domain';
-import { Button, Input, Notice, RecordView, Screen, useContentStyle } from '../../../components/ui';
+import { Button, Input, Notice, PendingScreen, Screen, useContentStyle } from '../../../components/ui';
 import { useBuilder } from '../../../hooks/plans/useBuilder';
 import { useDraftToOpen } from '../../../hooks/plans/useDraftToOpen';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -108,9 +108,5 @@ export function PlanBuilderScreen({ route }: ScreenProps<'PlanBuilder'>): ReactN
   const start = useDraftToOpen(route.params?.planId);
   if (start.data) return <Builder start={start.data} />;
 
-  return (
-    <Screen title={t('actions.edit')}>
-      <RecordView query={start}>{() => null}</RecordView>
-    </Screen>
-  );
+  return <PendingScreen title={t('actions.edit')} query={start} />;
 }
