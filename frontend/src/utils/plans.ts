@@ -1,7 +1,6 @@
 import type { PlanContent, WeeklyStep } from '@fifthset/domain';
 import { i18n } from '../i18n';
 import { formatNumber } from './numbers';
-import { formatSeconds } from './sets';
 import { joinFacts } from './text';
 
 const t = i18n.getFixedT(null, 'plans');
@@ -13,10 +12,6 @@ export function numberedDay(index: number): string {
 
 export function dayTitle({ name }: { name: string }, index: number): string {
   return name.trim() || numberedDay(index);
-}
-
-export function formatRest(seconds: number): string {
-  return seconds > 0 ? t('item.rest', { time: formatSeconds(seconds) }) : t('item.noRest');
 }
 
 /** `4 weeks · 2 days a week`, or for a single workout `6 exercises`. */

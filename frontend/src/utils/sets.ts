@@ -18,6 +18,10 @@ export function formatSeconds(seconds: number): string {
   return t('units.seconds', { value: formatNumber(seconds) });
 }
 
+export function formatRest(seconds: number): string {
+  return seconds > 0 ? t('rest', { time: formatSeconds(seconds) }) : t('noRest');
+}
+
 function formatExtents({ seconds, metres, centimetres }: SetValues): string[] {
   return [
     metres && t('units.metres', { value: formatNumber(metres) }),

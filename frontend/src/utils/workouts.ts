@@ -13,7 +13,6 @@ import {
 import { i18n } from '../i18n';
 import type { Message } from '../types/feedback';
 import { problemWith } from './errors';
-import { formatSeconds } from './sets';
 
 const t = i18n.getFixedT(null, 'workouts');
 
@@ -24,10 +23,6 @@ export function nameSet(exercise: string, number: number | null): string {
 
 export function nameRow(placed: PlacedRow): string {
   return nameSet(placed.item.exercise.name, rowNumber(placed));
-}
-
-export function formatRest(restSec: number): string {
-  return restSec > 0 ? t('item.rest', { time: formatSeconds(restSec) }) : t('item.noRest');
 }
 
 /** `Weight: At most 500`. */

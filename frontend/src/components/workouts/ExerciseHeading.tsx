@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MEASURE_VALUES, type WorkoutItem } from '@fifthset/domain';
 import { spacing } from '../../constants/theme';
-import { formatTargets } from '../../utils/sets';
+import { formatRest, formatTargets } from '../../utils/sets';
 import { joinFacts } from '../../utils/text';
-import { formatRest } from '../../utils/workouts';
 import { Badge, IconButton, Row, Stack, Text } from '../ui';
 import { setColumns } from './setColumns';
 

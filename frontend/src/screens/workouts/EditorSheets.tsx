@@ -56,7 +56,7 @@ function SetMenu({ editor, onClose, ...key }: SheetProps & RowKey): ReactNode {
 }
 
 function RestSheet({ editor, onClose, itemId }: SheetProps & { itemId: string }): ReactNode {
-  const { t } = useTranslation('workouts');
+  const { t } = useTranslation(['workouts', 'training']);
   const item = findLogItem(editor.store.getState().log, itemId);
   if (!item) return null;
 
@@ -65,7 +65,10 @@ function RestSheet({ editor, onClose, itemId }: SheetProps & { itemId: string })
     onClose();
   }
 
-  const options = REST_CHOICES_SEC.map((value) => ({ value, label: value ? formatSeconds(value) : t('item.noRest') }));
+  const options = REST_CHOICES_SEC.map((value) => ({
+    value,
+    label: value ? formatSeconds(value) : t('training:noRest'),
+  }));
   return (
     <Sheet title={item.exercise.name} onClose={onClose}>
       <Chips label={t('item.restAfter')} options={options} value={item.restSec} onChange={choose} />

@@ -14,12 +14,12 @@ import { formatClock } from '../../utils/numbers';
 import { LiveProgress } from './LiveProgress';
 
 function RestOrProgress({ startedAt }: { startedAt: number }): ReactNode {
-  const { t } = useTranslation('workouts');
+  const { t } = useTranslation(['workouts', 'training']);
   const now = useNow();
   const timer = useStore(useWorkspace().stores.liveWorkout, ({ log }) => log.timer);
   const left = timer && !timer.hold ? timerSecondsLeft(timer, now) : 0;
 
-  return left > 0 ? t('item.rest', { time: formatClock(left) }) : <LiveProgress startedAt={startedAt} />;
+  return left > 0 ? t('training:rest', { time: formatClock(left) }) : <LiveProgress startedAt={startedAt} />;
 }
 
 /** The way back to a workout that is under way: a strip above the tab bar, or a `card` on Home. */
