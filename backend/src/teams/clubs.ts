@@ -3,6 +3,7 @@ import type { Handler } from '../server/area';
 import type { Transaction } from '../server/database';
 import { requireClubAdmin, requireFounder } from './guards';
 import { deleteInvite } from './invites';
+import { madeBy } from './repeats';
 import { readRoster, saveAcrossTeams, saveRosters } from './rosters';
 
 function withAdminToggled(access: Access, clubId: string): Access {
@@ -38,15 +39,18 @@ export async function closeClub(tx: Transaction, club: Club): Promise<void> {
   tx.delete('clubs', club.id);
 }
 
-export const createClub: Handler<'createClub'> = ({ name }, { caller, db }) =>
+export const createClub: Handler<'createClub'> = ({ requestId, name }, { caller, db }) =>
   db.transaction(async (tx) => {
     const access = await tx.require('access', caller.id);
     requireFounder(caller, access);
 
+    const earlier = madeBy(requestId, await tx.getAll('clubs', access.adminClubIds));
+    if (earlier) return { id: earlier.id };
+
     const id = randomId();
     await saveRosters(tx, [], [withAdminToggled(access, id)]);
     const adminNames = { [caller.id]: caller.displayName };
-    tx.set('clubs', id, { name, ownerId: caller.id, adminIds: [caller.id], adminNames, teamIds: [] });
+    tx.set('clubs', id, { name, requestId, ownerId: caller.id, adminIds: [caller.id], adminNames, teamIds: [] });
     return { id };
   });
 

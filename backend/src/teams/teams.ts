@@ -12,6 +12,7 @@ import type { Handler } from '../server/area';
 import type { Transaction } from '../server/database';
 import { requireClubAdmin, requireFounder, requireManager } from './guards';
 import { deleteInvite, nextInvite } from './invites';
+import { madeBy } from './repeats';
 import { readRoster, saveRosters } from './rosters';
 
 /** Saves a team that enters or leaves a club, with the clubs' lists of teams. */
@@ -34,14 +35,22 @@ export async function closeTeam(tx: Transaction, roster: Roster): Promise<void> 
   deleteInvite(tx, invite);
 }
 
-export const createTeam: Handler<'createTeam'> = ({ name, clubId }, { caller, access, db, now }) =>
+export const createTeam: Handler<'createTeam'> = ({ requestId, name, clubId }, { caller, db, now }) =>
   db.transaction(async (tx) => {
+    const access = await tx.require('access', caller.id);
     requireFounder(caller, access);
-    if (clubId) requireClubAdmin(await tx.require('access', caller.id), clubId);
+    if (clubId) requireClubAdmin(access, clubId);
+
+    const managed = await tx.getAll('teams', access.manageTeamIds);
+    const earlier = madeBy(
+      requestId,
+      managed.filter(({ parentTeamId }) => !parentTeamId),
+    );
+    if (earlier) return { id: earlier.id, code: (await tx.require('teamInvites', earlier.id)).code };
 
     const id = randomId();
     const { code, save } = await nextInvite(tx, id, now);
-    await saveWithClubs(tx, id, { before: null, after: newRoster({ id, name, clubId }, caller, now) });
+    await saveWithClubs(tx, id, { before: null, after: newRoster({ id, name, requestId, clubId }, caller, now) });
     save(tx);
     return { id, code };
   });

@@ -5,8 +5,7 @@ export type ChatRefusal =
   'directChatNotAllowed' | 'minorCannotStartChat' | 'notAPhoto' | 'notTeammates' | 'photoTooLarge';
 
 export const newGroupSchema = z.object({
-  /** Made when the form opens, so that sending it twice makes one group. */
-  requestId: field.id,
+  requestId: field.requestId,
   teamId: field.id,
   title: field.name,
   /** Beside the creator. With only one, a group would be a way round the rules for direct conversations. */

@@ -20,6 +20,8 @@ export const count = z.int().nonnegative();
 export const name = z.string().trim().min(1).max(NAME_LENGTH);
 export const note = z.string().trim().max(NOTE_LENGTH);
 export const email = z.string().trim().toLowerCase().min(1).max(254).pipe(z.email());
+/** Made when a form opens, so that sending it again after a lost reply creates nothing twice. */
+export const requestId = id.max(40);
 /** Made with `newOwnedId`, so that nobody can attach, and then have deleted, another's file. */
 export const mediaKey = id;
 

@@ -61,7 +61,7 @@ const eventChangeSchema = z.object({ eventId: field.id, following: z.boolean().d
 
 export const eventCalls = {
   createEvent: {
-    input: z.object({ requestId: field.id.max(40), details: eventDetailsSchema, weeks: eventWeeksSchema.default(1) }),
+    input: z.object({ requestId: field.requestId, details: eventDetailsSchema, weeks: eventWeeksSchema.default(1) }),
     output: z.object({ eventId: field.id }),
   },
   editEvent: { input: eventChangeSchema.extend({ details: eventDetailsSchema }), output: z.void() },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { field } from '../common';
-import { membershipSchema } from './records';
+import { creationStamp, membershipSchema } from './records';
 
 export type TeamRefusal =
   'adminMustCoach' | 'codeNotValid' | 'lastAdmin' | 'lastCoach' | 'memberHasLeft' | 'tooManyCodes' | 'tooManySubgroups';
@@ -26,19 +26,19 @@ const invitePreviewSchema = z.object({
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 
 export const teamCalls = {
-  createClub: { input: namedSchema, output: created },
+  createClub: { input: namedSchema.extend(creationStamp), output: created },
   renameClub: { input: ofClub.extend(namedSchema.shape), output: z.void() },
   deleteClub: { input: ofClub, output: z.void() },
   setClubAdmin: { input: ofClub.extend({ userId: field.id, admin: z.boolean() }), output: z.void() },
 
   createTeam: {
-    input: namedSchema.extend({ clubId: field.id.nullable().default(null) }),
+    input: namedSchema.extend({ ...creationStamp, clubId: field.id.nullable().default(null) }),
     output: created.extend({ code: z.string() }),
   },
   renameTeam: { input: ofTeam.extend(namedSchema.shape), output: z.void() },
   moveTeam: { input: ofTeam.extend({ clubId: field.id.nullable() }), output: z.void() },
   deleteTeam: { input: ofTeam, output: z.void() },
-  createSubgroup: { input: ofTeam.extend(subgroupSchema.shape), output: created },
+  createSubgroup: { input: ofTeam.extend({ ...creationStamp, ...subgroupSchema.shape }), output: created },
   editSubgroup: { input: ofTeam.extend(subgroupSchema.shape), output: z.void() },
 
   regenerateCode: { input: ofTeam, output: z.object({ code: z.string() }) },

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { field } from '../common';
 
+/** Recognises a repeated request. It is no part of the id, or a founder could bring back a deleted team's id. */
+export const creationStamp = { requestId: field.requestId.optional() };
+
 export const clubSchema = z.object({
   id: field.id,
   name: field.name,
@@ -9,6 +12,7 @@ export const clubSchema = z.object({
   adminIds: z.array(field.id),
   adminNames: z.record(field.id, field.name),
   teamIds: z.array(field.id),
+  ...creationStamp,
 });
 export type Club = z.infer<typeof clubSchema>;
 
@@ -20,6 +24,7 @@ export const teamSchema = z.object({
   parentTeamId: field.id.nullable(),
   coachIds: z.array(field.id),
   subgroupIds: z.array(field.id),
+  ...creationStamp,
 });
 export type Team = z.infer<typeof teamSchema>;
 

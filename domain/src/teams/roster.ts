@@ -17,6 +17,7 @@ export interface RosterChange {
 }
 
 type Person = Pick<User, 'id' | 'displayName'>;
+type NewTeam = Pick<Team, 'id' | 'name' | 'requestId'>;
 type Standing = Pick<Membership, 'status' | 'approverId' | 'approverName'>;
 
 export const UNAPPROVED = { approverId: null, approverName: null };
@@ -67,7 +68,7 @@ export function withMember(
   return withCoaching(withAdded(roster, [membership]), userId, terms.role === 'coach');
 }
 
-export function newRoster(details: Pick<Team, 'id' | 'name' | 'clubId'>, coach: Person, now: number): Roster {
+export function newRoster(details: NewTeam & Pick<Team, 'clubId'>, coach: Person, now: number): Roster {
   const team = { ...details, parentTeamId: null, coachIds: [], subgroupIds: [] };
   return withMember({ team, subgroups: [], memberships: [] }, coach, {
     role: 'coach',
@@ -102,10 +103,10 @@ export function withTeamName(roster: Roster, teamId: string, name: string): Rost
   return withChanged(renamed, (one) => one.teamId === teamId, { teamName: name });
 }
 
-export function withSubgroup({ team, subgroups, memberships }: Roster, id: string, name: string): Roster {
+export function withSubgroup({ team, subgroups, memberships }: Roster, { id, name, requestId }: NewTeam): Roster {
   return {
     team: { ...team, subgroupIds: [...team.subgroupIds, id] },
-    subgroups: [...subgroups, { ...team, id, name, parentTeamId: team.id, subgroupIds: [] }],
+    subgroups: [...subgroups, { ...team, id, name, requestId, parentTeamId: team.id, subgroupIds: [] }],
     memberships,
   };
 }

@@ -51,8 +51,7 @@ export type MaxChange = z.infer<typeof maxChangeSchema>;
 export const assignmentCalls = {
   assignPlan: {
     input: z.object({
-      /** Made when the form opens, so that a second tap or a retry names the same batch. */
-      requestId: field.id.max(40),
+      requestId: field.requestId,
       planId: field.id,
       target: assignTargetSchema,
       schedule: scheduleSchema,

@@ -5,7 +5,6 @@ import {
   getsPlan,
   isTargeted,
   proposedSchedule,
-  randomId,
   scheduleProblem,
   scheduleSlots,
   targetProblem,
@@ -24,6 +23,7 @@ import type { Athlete } from '../../types/assignments';
 import { haptics } from '../../utils/haptics';
 import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
+import { useRequestId } from '../useRequestId';
 import { useSelfAsAthlete } from './useAthletes';
 
 const STEPS = ['who', 'when', 'preview'] as const;
@@ -67,7 +67,7 @@ export function useAssignDraft(plan: Plan, teams: readonly Team[], athletes: rea
   const { today } = self;
 
   const steps = teams.length > 0 ? STEPS : STEPS.slice(1);
-  const [requestId] = useState(randomId);
+  const requestId = useRequestId();
   const [position, setPosition] = useState(0);
   const [stopped, setStopped] = useState(false);
   const [target, setTarget] = useState(() => firstTarget(teams, self.id));

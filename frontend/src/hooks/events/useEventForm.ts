@@ -1,14 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import {
-  eventDetailsSchema,
-  eventWeeksSchema,
-  randomId,
-  singleInvitees,
-  type Day,
-  type TeamEvent,
-} from '@fifthset/domain';
+import { eventDetailsSchema, eventWeeksSchema, singleInvitees, type Day, type TeamEvent } from '@fifthset/domain';
 import { useServices } from '../../context/services';
 import { useAccess } from '../../context/user';
 import type { AppForm } from '../../types/form';
@@ -16,6 +9,7 @@ import { deviceTimeZone } from '../../utils/dates';
 import { useAppForm } from '../useAppForm';
 import { useAppNavigation } from '../useAppNavigation';
 import { useDiscardGuard } from '../useDiscardGuard';
+import { useRequestId } from '../useRequestId';
 
 const schema = z.object({ details: eventDetailsSchema, weeks: eventWeeksSchema, following: z.boolean() });
 
@@ -24,7 +18,7 @@ export function useEventForm(saved: TeamEvent | null, date: Day): AppForm<z.infe
   const { call } = useServices();
   const { coachTeamIds } = useAccess();
   const navigation = useAppNavigation();
-  const [requestId] = useState(() => randomId());
+  const requestId = useRequestId();
 
   const initial = saved
     ? { ...saved, inviteeIds: singleInvitees(saved) }

@@ -4,6 +4,7 @@ import type { Club } from '@fifthset/domain';
 import { Chips } from '../../components/ui';
 import { useServices } from '../../context/services';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRequestId } from '../../hooks/useRequestId';
 import { NameSheet } from './NameSheet';
 
 /** `clubs` are those that the team may be put in. */
@@ -11,6 +12,7 @@ export function NewTeamSheet({ clubs, onClose }: { clubs: readonly Club[]; onClo
   const { t } = useTranslation('teams');
   const { call } = useServices();
   const navigation = useAppNavigation();
+  const requestId = useRequestId();
   const [clubId, setClubId] = useState(clubs[0]?.id ?? null);
   const options = [
     ...clubs.map(({ id, name }) => ({ value: id, label: name })),
@@ -18,7 +20,7 @@ export function NewTeamSheet({ clubs, onClose }: { clubs: readonly Club[]; onClo
   ];
 
   async function create(name: string): Promise<void> {
-    const { id } = await call('createTeam', { name, clubId });
+    const { id } = await call('createTeam', { requestId, name, clubId });
     navigation.navigate('Team', { teamId: id });
   }
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { compareNames, mayFoundTeams, unique, type Club, type Team } from '@fifthset/domain';
 import { TeamTree } from '../../components/teams/TeamTree';
 import { Button, EmptyState, IconButton, QueryView, Screen, Section, Text } from '../../components/ui';
-import { useServices } from '../../context/services';
 import { useAccess, useSignedInUser } from '../../context/user';
 import { useIsMinor } from '../../hooks/account/useIsMinor';
 import { allLoaded } from '../../hooks/loadables';
@@ -12,7 +11,7 @@ import { useTeamsJoined } from '../../hooks/teams/useTeamsJoined';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDocumentsByKey } from '../../hooks/useDocuments';
 import { MinorSection } from '../guardians/MinorSection';
-import { NameSheet } from './NameSheet';
+import { NewClubSheet } from './NewClubSheet';
 import { NewTeamSheet } from './NewTeamSheet';
 
 /** One club's teams, or with no club those that stand alone. */
@@ -41,7 +40,6 @@ function ClubSection({ club, teams }: { club?: Club; teams: readonly Team[] }): 
 
 export function TeamsScreen(): ReactNode {
   const { t } = useTranslation('teams');
-  const { call } = useServices();
   const navigation = useAppNavigation();
   const access = useAccess();
   const founder = mayFoundTeams(useSignedInUser(), access);
@@ -55,11 +53,6 @@ export function TeamsScreen(): ReactNode {
   const join = { label: t('join.title'), onPress: () => navigation.navigate('Join') };
   const newTeam = { label: t('team.new'), onPress: () => setCreating('team') };
   const close = (): void => setCreating(null);
-
-  async function createClub(name: string): Promise<void> {
-    const { id } = await call('createClub', { name });
-    navigation.navigate('Club', { clubId: id });
-  }
 
   return (
     <Screen
@@ -99,13 +92,7 @@ export function TeamsScreen(): ReactNode {
           onClose={close}
         />
       )}
-      {creating === 'club' && (
-        <NameSheet of="club" onSave={createClub} onClose={close}>
-          <Text variant="small" ink="secondary">
-            {t('club.about')}
-          </Text>
-        </NameSheet>
-      )}
+      {creating === 'club' && <NewClubSheet onClose={close} />}
     </Screen>
   );
 }
