@@ -56,6 +56,8 @@ test('check 12: a check-in and pain logged in airplane mode reach the coach', as
   await rate(page, 'Intensity', 7);
   await page.getByRole('radio', { name: 'Sharp' }).click();
   await input(page, 'Note (optional)').fill('On landing');
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
   await expect(button(page, /Left knee/)).toBeVisible();
   expect(await server.db.list('wellness', { where: [['athleteId', '==', athlete.id]] })).toEqual([]);

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { passwordResetSchema } from '@fifthset/domain';
 import { EmailInput } from '../../components/account/EmailInput';
-import { Field, Sheet, SubmitButton } from '../../components/ui';
+import { Field } from '../../components/ui';
 import { useFeedback } from '../../context/feedback';
 import { useServices } from '../../context/services';
 import { useAppForm } from '../../hooks/useAppForm';
+import { FormSheet } from '../FormSheet';
 
 export function PasswordResetSheet({ email, onClose }: { email: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation('account');
@@ -19,8 +20,8 @@ export function PasswordResetSheet({ email, onClose }: { email: string; onClose:
   });
 
   return (
-    <Sheet title={t('reset.title')} onClose={onClose} footer={<SubmitButton form={form} label={t('reset.send')} />}>
+    <FormSheet title={t('reset.title')} onClose={onClose} form={form} submitLabel={t('reset.send')}>
       <Field form={form} name="email" as={EmailInput} label={t('welcome.email')} hint={t('reset.help')} />
-    </Sheet>
+    </FormSheet>
   );
 }

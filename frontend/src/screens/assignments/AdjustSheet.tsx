@@ -6,6 +6,7 @@ import { Button, ListRow, Sheet, SwitchRow } from '../../components/ui';
 import { useFeedback } from '../../context/feedback';
 import { useServices } from '../../context/services';
 import { useAction } from '../../hooks/useAction';
+import { useAskToDiscard } from '../../hooks/useAskToDiscard';
 import type { AssignmentView } from '../../types/assignments';
 import { formatTargets } from '../../utils/sets';
 import { firstName } from '../../utils/text';
@@ -20,6 +21,7 @@ interface Props extends AssignmentView {
 /** Swaps, retargets or drops one exercise for one athlete. */
 export function AdjustSheet({ assignment, athlete, item, onClose }: Props): ReactNode {
   const { t } = useTranslation(['assignments', 'common']);
+  const askToDiscard = useAskToDiscard();
   const { toast } = useFeedback();
   const { call } = useServices();
   const [draft, setDraft] = useState(item);
@@ -40,7 +42,11 @@ export function AdjustSheet({ assignment, athlete, item, onClose }: Props): Reac
   const footer = <Button label={t('common:save')} disabled={untouched} busy={save.busy} onPress={save.run} />;
 
   return (
-    <Sheet title={t('adjust.title', { name, athlete: firstName(athlete.name) })} onClose={onClose} footer={footer}>
+    <Sheet
+      title={t('adjust.title', { name, athlete: firstName(athlete.name) })}
+      onClose={() => askToDiscard(!untouched, onClose)}
+      footer={footer}
+    >
       <View>
         {!dropped && (
           <>

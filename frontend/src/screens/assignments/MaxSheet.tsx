@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseWeightKg, workingMaxSchema } from '@fifthset/domain';
-import { Button, Field, Notice, NumberInput, Sheet, SubmitButton } from '../../components/ui';
+import { Button, Field, Notice, NumberInput } from '../../components/ui';
 import { useServices } from '../../context/services';
 import { useAction } from '../../hooks/useAction';
 import { useAppForm } from '../../hooks/useAppForm';
@@ -9,6 +9,7 @@ import type { MaxEntry } from '../../types/assignments';
 import { formatDay } from '../../utils/dates';
 import { formatKg, formatSet } from '../../utils/sets';
 import { joinFacts } from '../../utils/text';
+import { FormSheet } from '../FormSheet';
 
 const schema = workingMaxSchema.pick({ kg: true });
 
@@ -26,15 +27,18 @@ export function MaxSheet({ entry, onClose }: { entry: MaxEntry; onClose: () => v
   const accept = useAction(save);
   const remove = useAction(() => save(null));
 
-  const footer = (
-    <>
-      <SubmitButton form={form} label={t('common:save')} />
-      {max && <Button variant="quietDanger" label={t('maxes.remove')} busy={remove.busy} onPress={remove.run} />}
-    </>
+  const footer = max && (
+    <Button variant="quietDanger" label={t('maxes.remove')} busy={remove.busy} onPress={remove.run} />
   );
 
   return (
-    <Sheet title={joinFacts(lift.name, athlete.name)} onClose={onClose} footer={footer}>
+    <FormSheet
+      title={joinFacts(lift.name, athlete.name)}
+      onClose={onClose}
+      form={form}
+      submitLabel={t('common:save')}
+      footer={footer}
+    >
       {suggestion && (
         <Notice
           tone="good"
@@ -55,6 +59,6 @@ export function MaxSheet({ entry, onClose }: { entry: MaxEntry; onClose: () => v
         autoFocus={!suggestion}
         onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

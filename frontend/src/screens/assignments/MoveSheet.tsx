@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { moveAssignmentSchema, type Assignment } from '@fifthset/domain';
-import { DateInput, Field, Sheet, SubmitButton, SwitchRow } from '../../components/ui';
+import { DateInput, Field, SwitchRow } from '../../components/ui';
 import { useFeedback } from '../../context/feedback';
 import { useServices } from '../../context/services';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useToday } from '../../hooks/useNow';
 import { formatDay } from '../../utils/dates';
+import { FormSheet } from '../FormSheet';
 
 interface Props {
   assignment: Assignment;
@@ -29,11 +30,11 @@ export function MoveSheet({ assignment: { id, dueDate }, shared, onClose }: Prop
   });
 
   return (
-    <Sheet title={t('move.title')} onClose={onClose} footer={<SubmitButton form={form} label={t('move.confirm')} />}>
+    <FormSheet title={t('move.title')} onClose={onClose} form={form} submitLabel={t('move.confirm')}>
       <Field form={form} name="dueDate" as={DateInput} label={t('move.date')} min={today} />
       {shared && (
         <Field form={form} name="everyone" as={SwitchRow} title={t('move.everyone')} detail={t('move.everyoneHelp')} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

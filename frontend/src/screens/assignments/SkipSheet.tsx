@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { skipAssignmentSchema, type Assignment } from '@fifthset/domain';
-import { Chips, Field, Input, Sheet, SubmitButton } from '../../components/ui';
+import { Chips, Field, Input } from '../../components/ui';
 import { useServices } from '../../context/services';
 import { useAppForm } from '../../hooks/useAppForm';
+import { FormSheet } from '../FormSheet';
 
 export function SkipSheet({ assignment, onClose }: { assignment: Assignment; onClose: () => void }): ReactNode {
   const { t } = useTranslation('assignments');
@@ -20,11 +21,11 @@ export function SkipSheet({ assignment, onClose }: { assignment: Assignment; onC
   /** Her own words stay, after the chosen reason. */
   function choose(chosen: string): void {
     const own = reason.split(': ').filter((part) => part.trim() !== '' && !common.includes(part));
-    form.setValue('reason', [chosen, ...own].join(': '), { shouldValidate: true });
+    form.setValue('reason', [chosen, ...own].join(': '), { shouldValidate: true, shouldDirty: true });
   }
 
   return (
-    <Sheet title={t('skip.title')} onClose={onClose} footer={<SubmitButton form={form} label={t('skip.confirm')} />}>
+    <FormSheet title={t('skip.title')} onClose={onClose} form={form} submitLabel={t('skip.confirm')}>
       <Chips
         label={t('skip.common')}
         hideLabel
@@ -33,6 +34,6 @@ export function SkipSheet({ assignment, onClose }: { assignment: Assignment; onC
         onChange={choose}
       />
       <Field form={form} name="reason" as={Input} label={t('skip.reason')} hint={t('skip.whoSees')} multiline />
-    </Sheet>
+    </FormSheet>
   );
 }

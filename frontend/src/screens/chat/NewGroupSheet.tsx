@@ -3,24 +3,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { newGroupSchema, randomId, toggled, type Team } from '@fifthset/domain';
-import {
-  Avatar,
-  CheckRow,
-  Chips,
-  Field,
-  Input,
-  Labelled,
-  Notice,
-  QueryView,
-  Sheet,
-  Stack,
-  SubmitButton,
-} from '../../components/ui';
+import { Avatar, CheckRow, Chips, Field, Input, Labelled, Notice, QueryView, Stack } from '../../components/ui';
 import { useServices } from '../../context/services';
 import { useSignedInUser } from '../../context/user';
 import { useMembers } from '../../hooks/teams/useMembers';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { FormSheet } from '../FormSheet';
 
 export function NewGroupSheet({ teams, onClose }: { teams: readonly Team[]; onClose: () => void }): ReactNode {
   const { t } = useTranslation('chat');
@@ -48,7 +37,7 @@ export function NewGroupSheet({ teams, onClose }: { teams: readonly Team[]; onCl
   }
 
   return (
-    <Sheet tall title={t('new.group')} onClose={onClose} footer={<SubmitButton form={form} label={t('new.create')} />}>
+    <FormSheet tall title={t('new.group')} onClose={onClose} form={form} submitLabel={t('new.create')}>
       <FlatList
         data={members.data?.filter(({ userId }) => userId !== user.id)}
         keyboardShouldPersistTaps="handled"
@@ -81,6 +70,6 @@ export function NewGroupSheet({ teams, onClose }: { teams: readonly Team[]; onCl
           />
         )}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calls, type TeamEvent } from '@fifthset/domain';
-import { Button, EffortInput, Field, Sheet, SubmitButton, type ButtonProps } from '../../components/ui';
+import { Button, EffortInput, Field, type ButtonProps } from '../../components/ui';
 import { useFeedback } from '../../context/feedback';
 import { useServices } from '../../context/services';
 import { useAppForm } from '../../hooks/useAppForm';
+import { FormSheet } from '../FormSheet';
 
 interface Rating {
   event: TeamEvent;
@@ -23,9 +24,9 @@ function RatingSheet({ event, rpe, onClose }: Rating & { onClose: () => void }):
   });
 
   return (
-    <Sheet title={event.title} onClose={onClose} footer={<SubmitButton form={form} label={t('rating.save')} />}>
+    <FormSheet title={event.title} onClose={onClose} form={form} submitLabel={t('rating.save')}>
       <Field form={form} name="rpe" as={EffortInput} label={t('rating.label')} hint={t('rating.hint')} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

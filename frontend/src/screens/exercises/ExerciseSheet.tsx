@@ -2,8 +2,9 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CATEGORIES, MEASURES, type ExerciseDetails, type LibraryExercise } from '@fifthset/domain';
-import { Chips, Field, Input, NumberInput, Sheet, SubmitButton, SwitchRow } from '../../components/ui';
+import { Chips, Field, Input, NumberInput, SwitchRow } from '../../components/ui';
 import { useExerciseForm } from '../../hooks/exercises/useExerciseForm';
+import { FormSheet } from '../FormSheet';
 
 interface Props extends PropsWithChildren {
   /** One of the user's own to change, or the start of a new one. */
@@ -26,11 +27,7 @@ export function ExerciseSheet({ exercise, onSaved, onClose, children }: Props): 
   const categories = CATEGORIES.map((value) => ({ value, label: t(`training:categories.${value}`) }));
 
   return (
-    <Sheet
-      title={t(isNew ? 'form.new' : 'form.edit')}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label={t('form.save')} />}
-    >
+    <FormSheet title={t(isNew ? 'form.new' : 'form.edit')} onClose={onClose} form={form} submitLabel={t('form.save')}>
       <Field form={form} name="name" as={Input} label={t('form.name')} />
       <Field form={form} name="category" as={Chips} label={t('form.category')} options={categories} />
       <Field
@@ -51,6 +48,6 @@ export function ExerciseSheet({ exercise, onSaved, onClose, children }: Props): 
       )}
       <Field form={form} name="cue" as={Input} label={t('form.cue')} />
       {children}
-    </Sheet>
+    </FormSheet>
   );
 }

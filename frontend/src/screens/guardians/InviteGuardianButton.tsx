@@ -2,9 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { guardianInviteSchema } from '@fifthset/domain';
 import { EmailInput } from '../../components/account/EmailInput';
-import { Button, Field, Sheet, SubmitButton, type ButtonProps } from '../../components/ui';
+import { Button, Field, type ButtonProps } from '../../components/ui';
 import { useServices } from '../../context/services';
 import { useAppForm } from '../../hooks/useAppForm';
+import { FormSheet } from '../FormSheet';
 
 function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation('guardians');
@@ -14,7 +15,7 @@ function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
   );
 
   return (
-    <Sheet title={t('own.invite')} onClose={onClose} footer={<SubmitButton form={form} label={t('own.create')} />}>
+    <FormSheet title={t('own.invite')} onClose={onClose} form={form} submitLabel={t('own.create')}>
       <Field
         form={form}
         name="email"
@@ -25,7 +26,7 @@ function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
         autoComplete="off"
         onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { PastedLine } from '@fifthset/domain/text';
 import { describeFlag } from '../../components/planText/lineWords';
 import { Button, Input, Sheet } from '../../components/ui';
+import { useAskToDiscard } from '../../hooks/useAskToDiscard';
 
 interface Props {
   line: PastedLine;
@@ -12,6 +13,7 @@ interface Props {
 
 export function LineSheet({ line, onSave, onClose }: Props): ReactNode {
   const { t } = useTranslation(['planText', 'common']);
+  const askToDiscard = useAskToDiscard();
   const [text, setText] = useState(line.text);
 
   function save(): void {
@@ -22,7 +24,7 @@ export function LineSheet({ line, onSave, onClose }: Props): ReactNode {
   return (
     <Sheet
       title={t('line.name', { line: line.line })}
-      onClose={onClose}
+      onClose={() => askToDiscard(text !== line.text, onClose)}
       footer={<Button label={t('common:done')} onPress={save} />}
     >
       <Input

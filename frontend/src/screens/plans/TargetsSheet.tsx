@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { fromTargetsDraft, toTargetsDraft, type WorkoutItem } from '@fifthset/domain';
 import { TargetsEditor } from '../../components/plans/TargetsEditor';
 import { Button, Notice, Sheet } from '../../components/ui';
+import { useAskToDiscard } from '../../hooks/useAskToDiscard';
 
 interface Props {
   item: WorkoutItem;
@@ -14,7 +15,9 @@ interface Props {
 /** Changes one athlete's targets. It leaves the cue alone: a coach's words to one athlete go through chat. */
 export function TargetsSheet({ item, onSave, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const [targets, setTargets] = useState(() => toTargetsDraft(item));
+  const askToDiscard = useAskToDiscard();
+  const [original] = useState(() => toTargetsDraft(item));
+  const [targets, setTargets] = useState(original);
   const [refused, setRefused] = useState(false);
   const changed = fromTargetsDraft(targets);
 
@@ -32,7 +35,7 @@ export function TargetsSheet({ item, onSave, onClose }: Props): ReactNode {
   );
 
   return (
-    <Sheet title={item.exercise.name} onClose={onClose} footer={footer}>
+    <Sheet title={item.exercise.name} onClose={() => askToDiscard(targets !== original, onClose)} footer={footer}>
       <TargetsEditor targets={targets} onChange={(changes) => setTargets({ ...targets, ...changes })} />
     </Sheet>
   );

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { namedSchema } from '@fifthset/domain';
-import { Field, Input, Sheet, SubmitButton } from '../../components/ui';
+import { Field, Input } from '../../components/ui';
 import { useAppForm } from '../../hooks/useAppForm';
+import { FormSheet } from '../FormSheet';
 
 interface Props extends PropsWithChildren {
   of: 'team' | 'club';
@@ -20,10 +21,11 @@ export function NameSheet({ of, name = '', onSave, onClose, children }: Props): 
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t(name ? `${of}.rename` : `${of}.new`)}
       onClose={onClose}
-      footer={<SubmitButton form={form} label={t(name ? 'common:save' : `${of}.create`)} />}
+      form={form}
+      submitLabel={t(name ? 'common:save' : `${of}.create`)}
     >
       <Field
         form={form}
@@ -35,6 +37,6 @@ export function NameSheet({ of, name = '', onSave, onClose, children }: Props): 
         onSubmitEditing={form.submit}
       />
       {children}
-    </Sheet>
+    </FormSheet>
   );
 }

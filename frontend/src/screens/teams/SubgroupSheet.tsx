@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { subgroupSchema, type Membership, type Team } from '@fifthset/domain';
 import { MemberChecklist } from '../../components/teams/MemberChecklist';
-import { Field, Input, QueryView, Sheet, SubmitButton } from '../../components/ui';
+import { Field, Input, QueryView } from '../../components/ui';
 import { useServices } from '../../context/services';
 import { useMembers } from '../../hooks/teams/useMembers';
 import { useAppForm } from '../../hooks/useAppForm';
+import { FormSheet } from '../FormSheet';
 
 interface Props {
   /** A subgroup to edit, or the team to create one in. */
@@ -27,11 +28,12 @@ export function SubgroupSheet({ team, members = [], onClose }: Props): ReactNode
   });
 
   return (
-    <Sheet
+    <FormSheet
       tall
       title={t(isNew ? 'subgroups.new' : 'subgroups.edit')}
       onClose={onClose}
-      footer={<SubmitButton form={form} label={t(isNew ? 'subgroups.create' : 'common:save')} />}
+      form={form}
+      submitLabel={t(isNew ? 'subgroups.create' : 'common:save')}
     >
       <Field form={form} name="name" as={Input} label={t('subgroups.name')} autoCapitalize="words" />
       <QueryView query={squad} skeleton={[48, 48, 48]} compact>
@@ -44,6 +46,6 @@ export function SubgroupSheet({ team, members = [], onClose }: Props): ReactNode
           />
         )}
       </QueryView>
-    </Sheet>
+    </FormSheet>
   );
 }

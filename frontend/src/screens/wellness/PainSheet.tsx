@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { painAnswersSchema, type PainEntry } from '@fifthset/domain';
-import { Button, Chips, Field, Input, Sheet, SubmitButton } from '../../components/ui';
+import { Button, Chips, Field, Input } from '../../components/ui';
 import { placeName } from '../../components/wellness/painWords';
 import { RatingSlider } from '../../components/wellness/RatingSlider';
 import { useAppForm } from '../../hooks/useAppForm';
 import { usePainActions, type PainSubject } from '../../hooks/wellness/usePain';
+import { FormSheet } from '../FormSheet';
 
 export function PainSheet({ subject, onClose }: { subject: PainSubject; onClose: () => void }): ReactNode {
   const { t } = useTranslation(['wellness', 'common']);
@@ -23,7 +24,7 @@ export function PainSheet({ subject, onClose }: { subject: PainSubject; onClose:
   }
 
   return (
-    <Sheet title={placeName(subject)} onClose={onClose} footer={<SubmitButton form={form} label={t('common:save')} />}>
+    <FormSheet title={placeName(subject)} onClose={onClose} form={form} submitLabel={t('common:save')}>
       <Field
         form={form}
         name="intensity"
@@ -37,6 +38,6 @@ export function PainSheet({ subject, onClose }: { subject: PainSubject; onClose:
       {'id' in subject && (
         <Button variant="quietDanger" label={t('common:remove')} onPress={() => removeAndClose(subject)} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
