@@ -71,6 +71,8 @@ export async function startEmulators(
         // The CLI finds its own hub through a file there, named after the project, which dev and tests share.
         TMPDIR: scratch,
         METADATA_SERVER_DETECTION: 'none',
+        // Otherwise the CLI lists the functions through a server that listens on every interface.
+        FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
         FIFTHSET_STAND_INS: urlOf(site, 'standIns'),
       },
