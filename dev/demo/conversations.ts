@@ -3,7 +3,9 @@ import type { DemoClub, Member } from './club';
 
 function talk({ server }: DemoClub, conversationId: string, lines: [Member, string][]): Promise<void> {
   return server.db.write((writer) =>
-    lines.forEach(([sender, text], index) =>
+    lines.forEach(([sender, text], index) => {
+      const sentAt = server.now() - 2 * HOUR_MS + index * 7 * MINUTE_MS;
+      writer.set('reads', [sender.id, conversationId], { readUpTo: sentAt });
       writer.set('messages', [conversationId, randomId()], {
         conversationId,
         senderId: sender.id,
@@ -11,10 +13,10 @@ function talk({ server }: DemoClub, conversationId: string, lines: [Member, stri
         text,
         mediaKey: null,
         durationSec: null,
-        sentAt: server.now() - 2 * HOUR_MS + index * 7 * MINUTE_MS,
+        sentAt,
         deleted: false,
-      }),
-    ),
+      });
+    }),
   );
 }
 
