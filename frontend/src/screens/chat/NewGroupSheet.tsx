@@ -1,14 +1,15 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { newGroupSchema, randomId, toggled, type Team } from '@fifthset/domain';
+import { newGroupSchema, toggled, type Team } from '@fifthset/domain';
 import { Avatar, CheckRow, Chips, Field, Input, Labelled, Notice, QueryView, Stack } from '../../components/ui';
 import { useServices } from '../../context/services';
 import { useSignedInUser } from '../../context/user';
 import { useMembers } from '../../hooks/teams/useMembers';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRequestId } from '../../hooks/useRequestId';
 import { FormSheet } from '../FormSheet';
 
 export function NewGroupSheet({ teams, onClose }: { teams: readonly Team[]; onClose: () => void }): ReactNode {
@@ -16,7 +17,7 @@ export function NewGroupSheet({ teams, onClose }: { teams: readonly Team[]; onCl
   const { call } = useServices();
   const navigation = useAppNavigation();
   const user = useSignedInUser();
-  const [requestId] = useState(() => randomId());
+  const requestId = useRequestId();
 
   const form = useAppForm(
     newGroupSchema,
