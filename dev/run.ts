@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { HOUR_MS } from '@fifthset/domain';
-import { startEmulators, withoutTriggers } from '../test/emulator/emulators';
+import { hasSavedData, startEmulators, withoutTriggers } from '../test/emulator/emulators';
 import { openLocalServer } from '../test/emulator/localServer';
 import { requireEmulatorTools, requireFreePorts } from '../test/emulator/prerequisites';
 import { EXPO_ENV, script, SetupError, type Defer } from '../test/emulator/processes';
@@ -78,14 +78,16 @@ script(async (defer) => {
 
   requireEmulatorTools();
   await requireFreePorts(bind, Object.values(site.ports), 'FIFTHSET_PORT');
-  if (flags.reset || !existsSync(SEEDED_MARK)) await rm(DATA_FOLDER, { recursive: true, force: true });
+  const canResume = existsSync(SEEDED_MARK) && hasSavedData(DATA_FOLDER);
+  if (flags.reset || !canResume) await rm(DATA_FOLDER, { recursive: true, force: true });
 
   console.log('Starting the emulators…');
   const expoStopped = startExpo(site, defer).then(() => Promise.reject(new SetupError('Expo stopped.')));
   await Promise.race([expoStopped, Promise.all([prepareData(defer, bind), untilServing(DEV_SITE)])]);
 
-  console.log(`\nFifth Set is running at ${site.url}`);
+  console.log(`\nFifth Set is running at ${site.url} (the first visit compiles it, which takes a while)`);
   if (flags.lan) console.log(`In Expo Go, open exp://${site.host}:${site.ports.web}`);
   console.log(`\n${describeLogins()}\n\nCtrl-C stops everything and keeps the data.\n`);
+  defer(() => console.log('\nSaving the data and stopping…'));
   await expoStopped;
 });

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, existsSync } from 'node:fs';
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
@@ -18,6 +18,16 @@ export interface HostingOptions {
 
 function folderOf(site: Site): string {
   return join(ROOT, '.cache', `emulators-${site.ports.web}`);
+}
+
+/** An export replaces its whole folder, so it gets one of its own. */
+function exportIn(dataFolder: string): string {
+  return join(dataFolder, 'emulators');
+}
+
+/** The emulators save only as they stop, so a first run that was killed has left nothing. */
+export function hasSavedData(dataFolder: string): boolean {
+  return existsSync(join(exportIn(dataFolder), 'firebase-export-metadata.json'));
 }
 
 /** A running emulator picks the new bundle up by itself. */
@@ -51,8 +61,7 @@ export async function startEmulators(
   const logFile = join(folder, 'emulators.log');
   await bundleDevFunctions(site);
   await writeFile(join(folder, 'firebase.json'), JSON.stringify(configFor(site, bind)));
-  // An export replaces its whole folder, so it gets one of its own.
-  const exported = dataFolder && join(dataFolder, 'emulators');
+  const exported = dataFolder && exportIn(dataFolder);
   if (exported) await mkdir(exported, { recursive: true });
 
   const scratch = await mkdtemp(join(tmpdir(), 'fifthset-'));
