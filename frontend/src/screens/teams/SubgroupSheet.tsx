@@ -6,6 +6,7 @@ import { Field, Input, QueryView } from '../../components/ui';
 import { useServices } from '../../context/services';
 import { useMembers } from '../../hooks/teams/useMembers';
 import { useAppForm } from '../../hooks/useAppForm';
+import { useRequestId } from '../../hooks/useRequestId';
 import { FormSheet } from '../FormSheet';
 
 interface Props {
@@ -18,12 +19,14 @@ interface Props {
 export function SubgroupSheet({ team, members = [], onClose }: Props): ReactNode {
   const { t } = useTranslation(['teams', 'common']);
   const { call } = useServices();
+  const requestId = useRequestId();
   const squad = useMembers([team.parentTeamId ?? team.id]);
   const isNew = team.parentTeamId === null;
 
   const defaults = { name: isNew ? '' : team.name, userIds: members.map(({ userId }) => userId) };
   const form = useAppForm(subgroupSchema, defaults, async (values) => {
-    await call(isNew ? 'createSubgroup' : 'editSubgroup', { ...values, teamId: team.id });
+    const subgroup = { ...values, teamId: team.id };
+    await (isNew ? call('createSubgroup', { ...subgroup, requestId }) : call('editSubgroup', subgroup));
     onClose();
   });
 
