@@ -13,7 +13,7 @@ import {
 } from '@fifthset/domain';
 import type { Reader } from '../server/reader';
 
-export interface DatedSource {
+interface DatedSource {
   date: Day;
   source: LoadSource;
 }

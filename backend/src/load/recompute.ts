@@ -16,7 +16,7 @@ import { dayInZone, instantInZone } from '../server/zones';
 import { readFirstLoadDay, readSources } from './readSources';
 
 /** Where a change may have altered an athlete's load: on these days, and wherever these events now lie. */
-export interface Touched {
+interface Touched {
   dates: Day[];
   eventIds: string[];
 }

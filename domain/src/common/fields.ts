@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const NAME_LENGTH = 80;
-export const NOTE_LENGTH = 1000;
+const NOTE_LENGTH = 1000;
 
 /** Ids become parts of document paths, so they can hold no slash or dot. */
 export const id = z.string().regex(/^[\w-]{1,300}$/);

@@ -15,7 +15,7 @@ export interface PlannedLoad {
   load: number;
 }
 
-export type Peak = DayWorkload & { ratio: number };
+type Peak = DayWorkload & { ratio: number };
 
 export function lastForecastDay(today: Day): Day {
   return addDays(today, FORECAST_DAYS - 1);

@@ -6,7 +6,7 @@ import { checkInBriefSchema, painBriefSchema } from '../wellness/records';
 export const LOAD_SOURCE_KINDS = ['workout', 'event', 'activity'] as const;
 
 /** A finished session or an attended event, under that session's or event's id. */
-export const loadSourceSchema = z.object({
+const loadSourceSchema = z.object({
   id: field.id,
   kind: z.enum(LOAD_SOURCE_KINDS),
   name: z.string(),

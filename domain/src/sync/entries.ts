@@ -13,7 +13,7 @@ import { MAX_SETS_PER_WORKOUT, setLogSchema, type LoggedSet } from '../training/
 import type { SyncStamp } from './stamps';
 
 /** A synced record before the outbox has stamped it. */
-export type Unstamped<Name extends SyncedName> = Omit<Doc<Name>, keyof SyncStamp>;
+type Unstamped<Name extends SyncedName> = Omit<Doc<Name>, keyof SyncStamp>;
 
 /** One change to one document. A session always travels with all of its sets. */
 export type Write =

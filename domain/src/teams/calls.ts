@@ -8,7 +8,7 @@ export type TeamRefusal =
 export const namedSchema = z.object({ name: field.name });
 export const subgroupSchema = namedSchema.extend({ userIds: z.array(field.id).max(1000) });
 /** Long enough for a pasted invitation with its link. */
-export const typedCodeSchema = z.object({ code: z.string().trim().min(1).max(500) });
+const typedCodeSchema = z.object({ code: z.string().trim().min(1).max(500) });
 
 const ofClub = z.object({ clubId: field.id });
 const ofTeam = z.object({ teamId: field.id });

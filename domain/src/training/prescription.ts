@@ -9,7 +9,7 @@ export const DEFAULT_REST_SEC = 90;
 
 export const percentSchema = z.number().min(1).max(150);
 
-export const targetLoadSchema = z.discriminatedUnion('kind', [
+const targetLoadSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('kg'), kg: setValueSchemas.weightKg }),
   z.object({ kind: z.literal('percent'), percent: percentSchema }),
   z.object({ kind: z.literal('bodyweight') }),

@@ -5,7 +5,7 @@ import { QueryView, Screen } from '../components/ui';
 import type { Loadable } from '../types/loadable';
 import type { Routes, TabRoutes } from '../types/routes';
 
-export type DeferredRoute = Exclude<keyof Routes | keyof TabRoutes, 'Tabs' | 'Home'>;
+type DeferredRoute = Exclude<keyof Routes | keyof TabRoutes, 'Tabs' | 'Home'>;
 type Screens = Record<`${DeferredRoute}Screen`, unknown>;
 
 function loadScreens(): Promise<Screens> {

@@ -30,7 +30,7 @@ import {
 } from '@fifthset/domain';
 import { fromFirebase, rethrow } from './firebaseErrors';
 
-export interface Watcher<T> {
+interface Watcher<T> {
   /** Only ever what the server said: Firestore's own cache would pass off an unread query as an empty one. */
   onData: (records: T[]) => void;
   onError: (error: Error) => void;

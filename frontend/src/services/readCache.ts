@@ -11,7 +11,7 @@ const FORMAT_VERSION = '1';
 /** Android can't read back a value of 2 MB, and allows the app 6 MB in all. */
 const MAX_CHARACTERS = 600_000;
 
-export type DocumentsKey = readonly ['documents', CollectionName, Lookup[]];
+type DocumentsKey = readonly ['documents', CollectionName, Lookup[]];
 
 /** The cache holds one list of records for each of the lookups. */
 export function documentsKey(name: CollectionName, lookups: Lookup[]): DocumentsKey {

@@ -5,6 +5,7 @@ import { tallyAttendance, type Rsvp } from '@fifthset/domain';
 import { addCoach, createTeam, joinTeam, type TestTeam } from '../../emulator/club';
 import { createEvent, eventDetails, markAll } from '../../emulator/events';
 import type { Person } from '../../emulator/localServer';
+import { refused } from '../teams/people';
 import { testServer } from '../testServer';
 
 const server = testServer();
@@ -26,7 +27,6 @@ beforeAll(async () => {
 
 const practice = (date: string) => eventDetails({ date, teamIds: [seniors.id] });
 const partOf = (eventId: string, { id }: Person) => db.get('participations', [eventId, id]);
-const refused = (call: Promise<unknown>, code: string) => expect(call).rejects.toMatchObject({ code });
 
 function reply(eventId: string, { id: userId }: Person, answer: Rsvp['answer']) {
   return db.write((writer) => writer.set('rsvps', [eventId, userId], { eventId, userId, answer }));

@@ -14,7 +14,7 @@ export interface Recipient {
 }
 
 /** What a batch asks of the assignments that it made. */
-export interface Alignment {
+interface Alignment {
   /** What an athlete should be given unless she holds it already. */
   owedTo(athlete: Recipient): Assignment[];
   /** What one that she holds should be now. Null when it should be taken back. */

@@ -40,7 +40,7 @@ export interface PastedPlan {
   labels: Map<string, string | null | undefined>;
 }
 
-export interface PasteOptions {
+interface PasteOptions {
   library: readonly LibraryExercise[];
   /** The exercises that the coach chose for names in the text. */
   chosen: ReadonlyMap<string, LibraryExercise>;

@@ -37,7 +37,7 @@ export const planDraftSchema = z.object({
 export type PlanDraft = z.infer<typeof planDraftSchema>;
 
 /** What a day is called until it is given a name, by its index. */
-export type DayNamer = (index: number) => string;
+type DayNamer = (index: number) => string;
 
 export function newDayDraft(): DayDraft {
   return { id: randomId(), name: '', plannedRpe: DEFAULT_PLANNED_RPE, items: [] };
@@ -105,7 +105,7 @@ export function estimateDraftMinutes({ items }: DayDraft): number {
   return estimateMinutes(items.flatMap((item) => fromTargetsDraft(item) ?? []));
 }
 
-export type PlanDraftProblem =
+type PlanDraftProblem =
   { reason: 'noName' } | { reason: 'emptyDay' | 'minutes' | 'tooManySets' | 'targets'; dayIndex: number; name: string };
 
 /** The plan that a draft stands for, or the first thing that keeps it from being one. */

@@ -8,7 +8,7 @@ export const MAX_PLAN_DAYS = 7;
 /** Weeks count from 1. */
 export const weekSchema = z.int().min(1).max(MAX_PLAN_WEEKS);
 
-export const planDaySchema = z.object({
+const planDaySchema = z.object({
   id: field.id,
   name: field.name,
   /** Null while the estimate from sets and rests stands. */

@@ -19,11 +19,11 @@ export const draftNumberSchema = z
   .optional();
 
 const AMOUNTS = ['reps', 'repsMax', 'seconds', 'metres', 'centimetres'] as const;
-export type AmountName = (typeof AMOUNTS)[number];
+type AmountName = (typeof AMOUNTS)[number];
 
 /** What the weight field means. Left empty, `kg` is the athlete's choice; filled in, `bodyweight` is added weight. */
 export const WEIGHT_MODES = ['kg', 'percent', 'bodyweight'] as const;
-export type WeightMode = (typeof WEIGHT_MODES)[number];
+type WeightMode = (typeof WEIGHT_MODES)[number];
 
 const DEFAULT_PERCENT = 70;
 

@@ -4,7 +4,7 @@ import type { PlanContent } from './records';
 import { workoutFor } from './workoutFor';
 
 /** Consecutive weeks in which an item's targets are the same. */
-export interface WeekSpan {
+interface WeekSpan {
   firstWeek: number;
   lastWeek: number;
   lighter: boolean;

@@ -13,7 +13,7 @@ export function readTypedValue(name: SetValueName, typed = ''): number | undefin
   return parseDecimal(text) ?? (name === 'weightKg' ? parseWeightKg(text) : null) ?? NaN;
 }
 
-export interface RowReading {
+interface RowReading {
   values: SetValues;
   /** Filled in with something out of range, or with no number at all. */
   invalid: SetValueName[];

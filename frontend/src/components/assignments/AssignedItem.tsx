@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { needsWorkingMax, unique, withOwnWeights, type WorkoutItem } from '@fifthset/domain';
 import { spacing } from '../../constants/theme';
 import { formatNumber } from '../../utils/numbers';
-import { formatKg, formatSeconds, formatTargets } from '../../utils/sets';
+import { formatKg, formatRest, formatTargets } from '../../utils/sets';
 import { joinFacts } from '../../utils/text';
 import { Badge, IconButton, Row, Stack, Text } from '../ui';
 import { Remark } from './Remark';
@@ -27,7 +27,7 @@ export function AssignedItem({ item, supersetLabel, maxes, adjusted, onAdjust, o
   const percents = unique(item.sets.flatMap(({ load }) => (load.kind === 'percent' ? formatNumber(load.percent) : [])));
   const facts = joinFacts(
     !!maxKg && percents.length > 0 && t('workout.percentOf', { percent: percents.join('/'), max: formatKg(maxKg) }),
-    restSec > 0 && t('workout.rest', { time: formatSeconds(restSec) }),
+    restSec > 0 && formatRest(restSec),
   );
 
   return (

@@ -53,7 +53,7 @@ const COMMON_ADVANTAGE = 10;
 const REACH = 56;
 const CORNER_RADIUS = 9;
 
-export interface BodyShape {
+interface BodyShape {
   path: string;
   centre: Point;
   region: BodyRegion | null;

@@ -34,11 +34,11 @@ const t = i18n.getFixedT(null, 'workouts');
 
 type LogChange = (log: WorkoutLog) => WorkoutLog;
 
-export type EditorSheet =
+type EditorSheet =
   { kind: 'add' } | { kind: 'exercise' | 'swap' | 'rest'; itemId: string } | { kind: 'set'; key: RowKey };
 
 /** Where a log is kept: on the device for the live workout, and in memory for a correction. */
-export interface LogSource {
+interface LogSource {
   store: Omit<StoreApi<{ log: WorkoutLog }>, 'setState'>;
   write: (log: WorkoutLog) => void;
   /** The workout is under way, so ticks have times, rests run, and the list follows the current set. */

@@ -20,7 +20,7 @@ import { workoutTooLong } from '../../utils/workouts';
 import { useAppNavigation } from '../useAppNavigation';
 import { useStartingPoint } from './useStartingPoint';
 
-export interface StartWorkout {
+interface StartWorkout {
   assignment: (assignment: Assignment) => void;
   plan: (planId: string, workout: Workout) => void;
   repeat: (session: Session, sets: readonly LoggedSet[]) => void;

@@ -9,7 +9,7 @@ import {
 } from '@fifthset/domain';
 import { fromFirebase, rethrow } from '../firebaseErrors';
 
-export interface Delivery {
+interface Delivery {
   outcome: 'synced' | 'stale' | 'refused';
   /** The stamp of the server's copy before this write. */
   stored: SyncStamp | undefined;

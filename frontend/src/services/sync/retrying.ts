@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@fifthset/domain';
 
-export interface Retrying {
+interface Retrying {
   /** Runs the job now, or straight after the run that is under way. */
   trigger(): void;
   stop(): void;

@@ -13,7 +13,7 @@ import { valueTicks } from './ticks';
 const DOT_SPACING = 14;
 const ZONE_LABEL_WIDTH = 48;
 
-export interface ChartZone {
+interface ChartZone {
   label: string;
   from: number;
   to: number;
