@@ -18,6 +18,7 @@ export function ForecastLine({ forecast }: { forecast: AthleteForecast }): React
     const peak = { ratio: formatRatio(withPlan.ratio), day: formatDay(withPlan.day, 'long') };
     if (!addsLoad) return t('forecast.unchanged', { ...peak, days: FORECAST_DAYS });
     if (!without) return t('forecast.afterBreak', peak);
+    if (without.ratio === withPlan.ratio) return t('forecast.eitherWay', peak);
     return t('forecast.withPlan', { ...peak, without: formatRatio(without.ratio) });
   }
 
