@@ -15,6 +15,8 @@ import { createWriter, type Writer } from './writer';
 
 /** Keeps a commit of the largest records under Firestore's 10 MB. */
 const BATCH_SIZE = 200;
+/** Thousands of large records in flight at once would outlast a commit's deadline. */
+const BATCHES_AT_ONCE = 4;
 
 export type Transaction = Reader & Writer;
 
@@ -25,6 +27,12 @@ export interface Database extends Reader {
   /** Reads one consistent state without locking, and says which, for `publish`. */
   snapshot<T>(read: (reader: Reader) => Promise<T>): Promise<{ value: T; readAt: Timestamp }>;
   publish<Name extends CollectionName>(name: Name, key: DocKey<Name>, publication: Publication<Name>): Promise<void>;
+  /** Like `publish`, for any number of documents, committed in batches. */
+  publishEach<Name extends CollectionName>(
+    name: Name,
+    keys: readonly DocKey<Name>[],
+    publication: Publication<Name>,
+  ): Promise<void>;
   /** A few writes that commit together. */
   write(writes: (writer: Writer) => void): Promise<void>;
   /** Any number of writes, committed in batches. */
@@ -33,6 +41,10 @@ export interface Database extends Reader {
   createMissing<Name extends CollectionName>(name: Name, records: readonly Doc<Name>[]): Promise<void>;
   /** Deletes every match, tombstones too, in pages. `nested` collections go first, so that a crash strands nothing. */
   deleteAll<Name extends CollectionName>(name: Name, query: Query<Name>, nested?: CollectionName[]): Promise<void>;
+}
+
+async function inBatches<T>(items: readonly T[], commit: (some: T[]) => Promise<void>): Promise<void> {
+  await inParallel(chunks(items, BATCH_SIZE), commit, BATCHES_AT_ONCE);
 }
 
 export function openDatabase(firestore: Firestore): Database {
@@ -70,7 +82,9 @@ export function openDatabase(firestore: Firestore): Database {
         { readOnly: true },
       ),
 
-    publish: (name, key, publication) => publish(firestore, name, key, publication),
+    publish: (name, key, publication) => publish(firestore, name, [key], publication),
+
+    publishEach: (name, keys, publication) => inBatches(keys, (some) => publish(firestore, name, some, publication)),
 
     async write(writes) {
       const batch = firestore.batch();
@@ -78,15 +92,10 @@ export function openDatabase(firestore: Firestore): Database {
       await batch.commit();
     },
 
-    async writeEach(items, write) {
-      await inParallel(chunks(items, BATCH_SIZE), (chunk) =>
-        db.write((writer) => chunk.forEach((item) => write(writer, item))),
-      );
-    },
+    writeEach: (items, write) =>
+      inBatches(items, (some) => db.write((writer) => some.forEach((item) => write(writer, item)))),
 
-    async createMissing(name, records) {
-      await inParallel(chunks(records, BATCH_SIZE), (chunk) => createAbsent(name, chunk));
-    },
+    createMissing: (name, records) => inBatches(records, (some) => createAbsent(name, some)),
 
     async deleteAll(name, query, nested = []) {
       const { docs } = await buildQuery(firestore, name, query).select().limit(BATCH_SIZE).get();

@@ -1,5 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { GrpcStatus, type Firestore, type Timestamp } from 'firebase-admin/firestore';
+import {
+  GrpcStatus,
+  type DocumentSnapshot,
+  type Firestore,
+  type Timestamp,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
 import { documentPath, toStored, type CollectionName, type Doc, type DocKey } from '@fifthset/domain';
 import { recordOf } from './reader';
 import { createWriter, type Fields, type Writer } from './writer';
@@ -24,30 +30,36 @@ export function hasStatus(error: unknown, statuses: GrpcStatus[]): boolean {
 }
 
 /**
- * Writes a derived value unless one derived from a later snapshot is already there.
+ * Writes derived values in one commit, each unless one derived from a later snapshot is already there.
  *
  * Publish unchanged values too: the newer `readAt` is what stops a slow, older run from overwriting them.
  */
 export async function publish<Name extends CollectionName>(
   firestore: Firestore,
   name: Name,
-  key: DocKey<Name>,
+  keys: readonly DocKey<Name>[],
   { readAt, guard = 'readAt', fields }: Publication<Name>,
 ): Promise<void> {
-  const ref = firestore.doc(documentPath(name, key));
+  const refs = keys.map((key) => firestore.doc(documentPath(name, key)));
 
-  for (let attempt = 1; ; attempt++) {
-    const current = await ref.get();
+  /** False when the document needs no write. */
+  function stage(batch: WriteBatch, current: DocumentSnapshot): boolean {
     const publishedAt: Timestamp | undefined = current.get(guard);
-    if (publishedAt && publishedAt >= readAt) return;
+    if (publishedAt && publishedAt >= readAt) return false;
 
-    const batch = firestore.batch();
     const value = fields(recordOf(name, current), createWriter(firestore, batch));
-    if (!value) return;
+    if (!value) return false;
 
     const stored = { ...toStored(value), [guard]: readAt };
-    if (current.exists) batch.update(ref, stored, { lastUpdateTime: current.updateTime });
-    else batch.create(ref, stored);
+    if (current.exists) batch.update(current.ref, stored, { lastUpdateTime: current.updateTime });
+    else batch.create(current.ref, stored);
+    return true;
+  }
+
+  for (let attempt = 1; ; attempt++) {
+    const batch = firestore.batch();
+    const staged = (await firestore.getAll(...refs)).map((current) => stage(batch, current));
+    if (!staged.includes(true)) return;
 
     try {
       await batch.commit();

@@ -18,6 +18,20 @@ test('a value derived from an older snapshot never replaces a newer one', async 
   expect(await db.get('rateLimits', 'copy')).toEqual({ id: 'copy', tries: [5] });
 });
 
+test('publishEach goes past its first batch, and passes over a document with a newer value', async () => {
+  const { db } = testServer();
+  const ids = counters(450).map(({ id }) => id);
+  const older = await db.snapshot((read) => read.get('rateLimits', 'source'));
+  await db.write((writer) => writer.set('rateLimits', 'source', { tries: [2] }));
+  const newer = await db.snapshot((read) => read.require('rateLimits', 'source'));
+
+  await db.publish('rateLimits', 'user7', { readAt: newer.readAt, fields: () => newer.value });
+  await db.publishEach('rateLimits', ids, { readAt: older.readAt, fields: () => ({ tries: [1] }) });
+
+  const stored = await db.getAll('rateLimits', ids);
+  expect(stored).toEqual(ids.map((id) => ({ id, tries: [id === 'user7' ? 2 : 1] })));
+});
+
 test('racing createMissing calls create each record once and leave existing ones alone', async () => {
   const { db } = testServer();
   await db.write((writer) => writer.set('rateLimits', 'user7', { tries: [] }));

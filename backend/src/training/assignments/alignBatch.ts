@@ -1,20 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   alignmentWith,
-  chunks,
   withoutUndefined,
   type Assignment,
   type AssignmentBatch,
   type Recipient,
 } from '@fifthset/domain';
 import type { Context } from '../../server/area';
-import { inParallel } from '../../server/inParallel';
 import type { Reader } from '../../server/reader';
 import { candidateIds, readRecipients } from './recipients';
 import { restoreResults } from './status';
-
-/** Each carries a whole workout, so thousands in flight at once would outlast a commit's deadline. */
-const CREATED_AT_ONCE = 800;
 
 export interface Scope {
   batchId: string;
@@ -68,11 +63,10 @@ export async function alignBatch(scope: Scope, context: Context): Promise<void> 
   const missing = sources.athletes.flatMap(owedTo).filter(({ id }) => !heldIds.has(id));
   const differing = held.filter((assignment) => !isDeepStrictEqual(withoutUndefined(wanted(assignment)), assignment));
   const surplus = differing.filter((assignment) => !wanted(assignment));
+  const staleIds = differing.filter(wanted).map(({ id }) => id);
 
-  for (const some of chunks(missing, CREATED_AT_ONCE)) await db.createMissing('assignments', some);
-  await inParallel(differing.filter(wanted), ({ id }) =>
-    db.publish('assignments', id, { readAt, guard: 'alignedAt', fields: wanted }),
-  );
+  await db.createMissing('assignments', missing);
+  await db.publishEach('assignments', staleIds, { readAt, guard: 'alignedAt', fields: wanted });
   await db.writeEach(surplus, (writer, { id, status }) => {
     writer.delete('assignments', id);
     if (status === 'skipped') writer.delete('skips', id);

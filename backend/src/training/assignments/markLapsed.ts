@@ -1,6 +1,5 @@
 import { addDays, DAYS_UNTIL_LAPSED, isAhead, WAITING } from '@fifthset/domain';
 import type { Context } from '../../server/area';
-import { inParallel } from '../../server/inParallel';
 import { dayInZone } from '../../server/zones';
 
 /**
@@ -15,11 +14,10 @@ export async function markLapsed({ db, now }: Context): Promise<void> {
     reader.pick('assignments', [], { where: [...WAITING, ['dueDate', '<', cutoff]] }),
   );
 
-  await inParallel(old, ({ id }) =>
-    db.publish('assignments', id, {
-      readAt,
-      guard: 'sweptAt',
-      fields: (current) => current && { lapsed: !isAhead(current, cutoff) },
-    }),
-  );
+  const ids = old.map(({ id }) => id);
+  await db.publishEach('assignments', ids, {
+    readAt,
+    guard: 'sweptAt',
+    fields: (current) => current && { lapsed: !isAhead(current, cutoff) },
+  });
 }
