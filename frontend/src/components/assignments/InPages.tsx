@@ -5,7 +5,7 @@ import { Button } from '../ui';
 interface Props<T> {
   items: readonly T[];
   size: number;
-  children: (item: T) => ReactNode;
+  children: (shown: T[]) => ReactNode;
 }
 
 /** A long list inside a scrolling screen, where a second scrolling list can't go. Each tap doubles what shows. */
@@ -16,7 +16,7 @@ export function InPages<T>({ items, size, children }: Props<T>): ReactNode {
 
   return (
     <>
-      {items.slice(0, shown).map((item) => children(item))}
+      {children(items.slice(0, shown))}
       {more > 0 && (
         <Button variant="quiet" size="small" label={t('showMore', { more })} onPress={() => setShown(shown + more)} />
       )}

@@ -1,8 +1,9 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  chunks,
   isBatchWithdrawn,
   isCoachOf,
+  MAX_FILTER_VALUES,
   reachOf,
   unique,
   type AssignmentBatch,
@@ -15,7 +16,7 @@ import { useAccess } from '../../context/user';
 import { useWorkspace } from '../../context/workspace';
 import type { Athlete, AthleteWork } from '../../types/assignments';
 import type { Loadable } from '../../types/loadable';
-import { allLoaded, mapLoadable } from '../loadables';
+import { mapLoadable } from '../loadables';
 import { useTeams } from '../teams/useTeams';
 import { useAction, type Action } from '../useAction';
 import { useConfirmedAction } from '../useConfirmedAction';
@@ -77,28 +78,32 @@ export function useAudienceName({ audience }: AssignmentBatch): string {
   return names.join(', ') || t('athletes', { count: 0 });
 }
 
-/** Those in a batch whom the user coaches, and the user herself, each with her workouts. */
-export function useBatchWork({ id, audience }: AssignmentBatch): Loadable<AthleteWork[]> {
-  const access = useAccess();
+/** Of the user and the athletes whom she coaches, those whom a batch reaches or once named. */
+export function useBatchAthletes({ audience, mentionedIds }: AssignmentBatch): Loadable<Athlete[]> {
   const self = useSelfAsAthlete();
-  const athletes = useCoachedAthletes();
-  const teamIds = unique(audience.groups.map(({ rootTeamId }) => rootTeamId)).filter((one) => isCoachOf(access, one));
-  const readable = [
-    ...teamIds.map((teamId) => ['teamIds', 'array-contains', teamId] as const),
-    ...(audience.selfId === self.id ? [['athleteId', '==', self.id] as const] : []),
-  ];
-  const assignments = useDocumentUnion(
-    'assignments',
-    readable.map((filter) => ({ where: [filter, ['batchId', '==', id]] })),
-  );
+  const mentioned = new Set(mentionedIds);
 
-  return useMemo(
-    () =>
-      mapLoadable(allLoaded({ athletes, assignments }), (loaded) =>
-        workByAthlete([self, ...loaded.athletes], loaded.assignments).filter(({ work }) => work.length > 0),
-      ),
-    [self, athletes, assignments],
+  return mapLoadable(useCoachedAthletes(), (coached) =>
+    [self, ...coached].filter((athlete) => mentioned.has(athlete.id) || reachOf(audience, athlete)),
   );
+}
+
+/** Those of `athletes` who have workouts in a batch, with them. Nobody else's are read, as a batch has thousands. */
+export function useBatchWork({ id, audience }: AssignmentBatch, athletes: readonly Athlete[]): Loadable<AthleteWork[]> {
+  const access = useAccess();
+  const teamIds = unique(audience.groups.map(({ rootTeamId }) => rootTeamId)).filter((one) => isCoachOf(access, one));
+  const athleteIds = athletes.map((athlete) => athlete.id);
+  const ofBatch = ['batchId', '==', id] as const;
+
+  const queries = teamIds.flatMap((teamId) =>
+    chunks(athleteIds, MAX_FILTER_VALUES).map((some): Query<'assignments'> => ({
+      where: [['teamIds', 'array-contains', teamId], ['athleteId', 'in', some], ofBatch],
+    })),
+  );
+  if (audience.selfId === access.id) queries.push({ where: [['athleteId', '==', access.id], ofBatch] });
+
+  const assignments = useDocumentUnion('assignments', queries, { holdPrevious: true });
+  return mapLoadable(assignments, (found) => workByAthlete(athletes, found).filter(({ work }) => work.length > 0));
 }
 
 export function useBatchActions({ id: batchId, plan }: AssignmentBatch): {

@@ -7,14 +7,15 @@ import { Button, Card, Icon, IconButton, ListRow, Notice, ProgressBar, QueryView
 import { spacing } from '../../constants/theme';
 import { useAccess } from '../../context/user';
 import { completionAcross } from '../../hooks/assignments/athleteWork';
-import { useAudienceName, useBatchActions, useBatchWork } from '../../hooks/assignments/useBatches';
+import { useAudienceName, useBatchActions, useBatchAthletes, useBatchWork } from '../../hooks/assignments/useBatches';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useNow';
-import type { AthleteWork } from '../../types/assignments';
+import type { Athlete, AthleteWork } from '../../types/assignments';
 import { formatBatchDates } from '../../utils/assignments';
 import { joinFacts } from '../../utils/text';
 
 const ATHLETES_AT_ONCE = 8;
+const ROWS_SKELETON = [56, 56];
 
 function AthleteProgress({ athlete, onWithdraw }: { athlete: AthleteWork; onWithdraw?: () => void }): ReactNode {
   const { t } = useTranslation('assignments');
@@ -48,28 +49,48 @@ function AthleteProgress({ athlete, onWithdraw }: { athlete: AthleteWork; onWith
   );
 }
 
+interface RowsProps {
+  batch: AssignmentBatch;
+  athletes: Athlete[];
+  areAll: boolean;
+  onWithdraw: (athlete: Athlete) => void;
+}
+
+function ProgressRows({ batch, athletes, areAll, onWithdraw }: RowsProps): ReactNode {
+  const { t } = useTranslation('assignments');
+
+  return (
+    <QueryView query={useBatchWork(batch, athletes)} skeleton={ROWS_SKELETON} compact>
+      {(rows) => {
+        if (areAll && rows.length === 0) return <Notice text={t('batch.nobody')} />;
+        const alone = areAll && rows.length === 1;
+        return rows.map((row) => (
+          <AthleteProgress key={row.id} athlete={row} onWithdraw={alone ? undefined : () => onWithdraw(row)} />
+        ));
+      }}
+    </QueryView>
+  );
+}
+
 function BatchDetail({ batch, running }: { batch: AssignmentBatch; running: boolean }): ReactNode {
   const { t } = useTranslation('assignments');
   const { withdraw } = useBatchActions(batch);
 
   return (
     <Stack gap="sm" style={styles.below}>
-      <QueryView query={useBatchWork(batch)} skeleton={[56, 56]} compact>
-        {(athletes) =>
-          athletes.length === 0 ? (
-            <Notice text={t('batch.nobody')} />
-          ) : (
-            <InPages items={athletes} size={ATHLETES_AT_ONCE}>
-              {(athlete) => (
-                <AthleteProgress
-                  key={athlete.id}
-                  athlete={athlete}
-                  onWithdraw={athletes.length > 1 ? () => withdraw.run(athlete) : undefined}
-                />
-              )}
-            </InPages>
-          )
-        }
+      <QueryView query={useBatchAthletes(batch)} skeleton={ROWS_SKELETON} compact>
+        {(athletes) => (
+          <InPages items={athletes} size={ATHLETES_AT_ONCE}>
+            {(shown) => (
+              <ProgressRows
+                batch={batch}
+                athletes={shown}
+                areAll={shown.length === athletes.length}
+                onWithdraw={withdraw.run}
+              />
+            )}
+          </InPages>
+        )}
       </QueryView>
       {running && (
         <Button

@@ -22,7 +22,11 @@ export function PlanAssignmentsSection({ planId }: { planId: string }): ReactNod
       <QueryView query={batches} compact>
         {(found) => (
           <InPages items={found} size={BATCHES_AT_ONCE}>
-            {(batch) => <BatchCard key={batch.id} batch={batch} plan={plan} startsOpen={batch === found[0]} />}
+            {(shown) =>
+              shown.map((batch) => (
+                <BatchCard key={batch.id} batch={batch} plan={plan} startsOpen={batch === found[0]} />
+              ))
+            }
           </InPages>
         )}
       </QueryView>
