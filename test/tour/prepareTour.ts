@@ -3,21 +3,10 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { recordOf } from '@fifthset/backend/src/server/reader';
 import type { DemoClub } from '@fifthset/dev/demo/club';
 import { seedDemoClub } from '@fifthset/dev/demo/seed';
-import {
-  collections,
-  logFromTargets,
-  openWorkout,
-  pauseTabata,
-  runQuery,
-  startTabata,
-  type CollectionName,
-  type Query,
-} from '@fifthset/domain';
-import { openStores } from '@fifthset/frontend/src/store';
-import { accountStorage } from '@fifthset/frontend/src/store/scopedStorage';
+import { collections, runQuery, type CollectionName, type Query } from '@fifthset/domain';
+import { storageMidWorkout } from '../emulator/deviceStorage';
 import { withoutTriggers } from '../emulator/emulators';
 import { openLocalServer } from '../emulator/localServer';
-import { memoryStorage } from '../emulator/memoryStorage';
 import { TEST_SITE } from '../emulator/testSite';
 import { TOUR_FILE, type Tour } from './tour';
 
@@ -42,20 +31,10 @@ async function idsOf({ server, people, firstTeam, today }: DemoClub) {
   };
 }
 
-async function storageMidWorkout({ server, people }: DemoClub, assignmentId: string) {
-  const storage = memoryStorage();
-  const stores = await openStores(accountStorage(storage, people.noor.id));
-  const { workout, planId } = await server.db.require('assignments', assignmentId);
-  const [template] = await server.db.list('tabataTemplates', {});
-
-  stores.liveWorkout.setState({
-    open: openWorkout(people.noor.id, { name: workout.name, planId, assignmentId: null }, Date.now()),
-    log: logFromTargets(workout.items, { maxesKg: { 'back-squat': 67.5 }, lastSets: {} }),
-  });
-  stores.tabataRun.setState({ run: pauseTabata(startTabata(template, 0), 15_000) });
-
-  const keys = await storage.getAllKeys();
-  return Object.fromEntries(await Promise.all(keys.map(async (key) => [key, await storage.getItem(key)])));
+async function storageOf({ server, people }: DemoClub, assignmentId: string) {
+  const { workout } = await server.db.require('assignments', assignmentId);
+  const [tabata] = await server.db.list('tabataTemplates', {});
+  return storageMidWorkout(people.noor.id, workout, tabata);
 }
 
 async function documentsOf({ server }: DemoClub) {
@@ -71,7 +50,7 @@ export async function prepareTour() {
   const ids = await idsOf(club);
   const tour: Tour = {
     ids,
-    storage: await storageMidWorkout(club, ids.openAssignment),
+    storage: await storageOf(club, ids.openAssignment),
     documents: await documentsOf(club),
   };
   await writeFile(TOUR_FILE, JSON.stringify(tour));

@@ -13,7 +13,11 @@ export interface Tour {
   documents: Record<string, { id: string }>;
 }
 
+export function fillLink(link: string, ids: Tour['ids']) {
+  return link.replace(/\{(\w+)\}/g, (_, name) => String(ids[name]));
+}
+
 export function readTour() {
   const tour: Tour = JSON.parse(readFileSync(TOUR_FILE, 'utf8'));
-  return { ...tour, pathOf: (link: string) => link.replace(/\{(\w+)\}/g, (_, name) => tour.ids[name]) };
+  return { ...tour, pathOf: (link: string) => fillLink(link, tour.ids) };
 }
