@@ -5,6 +5,7 @@ import { TEST_SITE } from './test/emulator/testSite';
 export default defineConfig({
   testDir: 'test/acceptance',
   outputDir: '.cache/playwright',
+  globalTeardown: './test/acceptance/checkIndexes.ts',
   reporter: 'list',
   fullyParallel: true,
   workers: 2,

@@ -1,3 +1,6 @@
 import { bundleFunctions } from './bundleFunctions';
 
-void bundleFunctions('src/index.ts', 'dist', process.env.EXPO_PUBLIC_FIREBASE_REGION ?? '');
+const region = process.env.EXPO_PUBLIC_FIREBASE_REGION ?? '';
+if (!region) console.warn('EXPO_PUBLIC_FIREBASE_REGION is not set in frontend/.env, so this build can’t be deployed.');
+
+void bundleFunctions('src/index.ts', 'dist', region);
