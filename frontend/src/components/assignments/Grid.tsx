@@ -24,6 +24,7 @@ interface GridProps<T> {
   empty: EmptyStateProps;
   header: ReactNode;
   footer?: ReactNode;
+  onEndReached?: () => void;
 }
 
 /** Athletes down the side and anything along the top, for a `Screen` with `scroll={false}`. */
@@ -34,6 +35,7 @@ export function Grid<T extends { id: string }>({
   empty,
   header,
   footer,
+  onEndReached,
 }: GridProps<T>): ReactNode {
   return (
     <SectionList
@@ -45,6 +47,8 @@ export function Grid<T extends { id: string }>({
       ListHeaderComponent={<Stack style={styles.header}>{header}</Stack>}
       ListFooterComponent={<Stack style={styles.footer}>{footer}</Stack>}
       ListEmptyComponent={<QueryView query={query}>{() => <EmptyState {...empty} />}</QueryView>}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={0.5}
       initialNumToRender={16}
       windowSize={5}
       contentContainerStyle={useContentStyle('none')}

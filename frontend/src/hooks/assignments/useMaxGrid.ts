@@ -1,9 +1,12 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { compareNames, exerciseRecordId, suggestedMax, type WorkingMaxes } from '@fifthset/domain';
 import type { Athlete, Lift, MaxEntry } from '../../types/assignments';
 import type { Loadable } from '../../types/loadable';
 import { mapLoadable } from '../loadables';
-import { useDocumentsByKey } from '../useDocuments';
+import { useDocumentsByKey, type Paged } from '../useDocuments';
+
+/** More athletes than one team has. */
+const FIRST_ROWS = 32;
 
 type MaxesByAthlete = Map<string, WorkingMaxes['byExercise']>;
 
@@ -31,12 +34,16 @@ export interface MaxRow extends Athlete {
   entries: MaxEntry[];
 }
 
-export function useMaxGrid(athletes: readonly Athlete[], lifts: readonly Lift[]): Loadable<MaxRow[]> {
-  const recordIds = athletes.flatMap((athlete) => lifts.map((lift) => exerciseRecordId(athlete.id, lift.id)));
-  const records = new Map(useDocumentsByKey('exerciseRecords', recordIds).data?.map((record) => [record.id, record]));
+/** Each cell's suggestion takes a read of its own, so a whole club's rows come a page at a time. */
+export function useMaxGrid(athletes: readonly Athlete[], lifts: readonly Lift[]): Paged<MaxRow> {
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  const shown = athletes.slice(0, limit);
+  const recordIds = shown.flatMap((athlete) => lifts.map((lift) => exerciseRecordId(athlete.id, lift.id)));
+  const found = useDocumentsByKey('exerciseRecords', recordIds, { holdPrevious: true });
+  const records = new Map(found.data?.map((record) => [record.id, record]));
 
-  return mapLoadable(useStoredMaxes(athletes), (maxes) =>
-    athletes.map((athlete) => ({
+  const rows = mapLoadable(useStoredMaxes(athletes), (maxes) =>
+    shown.map((athlete) => ({
       ...athlete,
       entries: lifts.map((lift) => {
         const max = maxes.get(athlete.id)?.[lift.id];
@@ -45,4 +52,5 @@ export function useMaxGrid(athletes: readonly Athlete[], lifts: readonly Lift[])
       }),
     })),
   );
+  return { ...rows, loadMore: rows.data && limit < athletes.length ? () => setLimit(limit * 2) : undefined };
 }

@@ -73,6 +73,7 @@ export function TeamMaxes({ team, added, chips, onEdit }: Props & { team: Team }
     <Grid
       query={mapLoadable(allLoaded({ athletes, batches, grid }), (loaded) => (lifts.length > 0 ? loaded.grid : []))}
       header={header}
+      onEndReached={grid.loadMore}
       headings={
         <GridRow
           name={
