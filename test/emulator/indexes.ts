@@ -14,21 +14,26 @@ interface Index {
   fields: IndexField[];
 }
 
+const describeField = (field: IndexField) => `${field.fieldPath}:${field.order ?? field.arrayConfig}`;
 const describeIndex = ({ collectionGroup, queryScope, fields }: Index) =>
-  [
-    collectionGroup,
-    queryScope,
-    ...fields.map((field) => `${field.fieldPath}:${field.order ?? field.arrayConfig}`),
-  ].join(' ');
+  [collectionGroup, queryScope, ...fields.map(describeField)].join(' ');
 
-const DECLARED = new Set(
-  [
-    ...declared.indexes,
-    ...declared.fieldOverrides.flatMap(({ collectionGroup, fieldPath, indexes }) =>
-      indexes.map(({ queryScope, ...mode }) => ({ collectionGroup, queryScope, fields: [{ fieldPath, ...mode }] })),
-    ),
-  ].map(describeIndex),
-);
+const DECLARED: Index[] = [
+  ...declared.indexes,
+  ...declared.fieldOverrides.flatMap(({ collectionGroup, fieldPath, indexes }) =>
+    indexes.map(({ queryScope, ...mode }) => ({ collectionGroup, queryScope, fields: [{ fieldPath, ...mode }] })),
+  ),
+];
+
+/** Firestore merges smaller indexes that end on the same sort field. A query that ends on an array has none. */
+function isDeclared({ collectionGroup, queryScope, fields }: Index) {
+  const wanted = fields.map(describeField);
+  const parts = DECLARED.filter((index) => index.collectionGroup === collectionGroup && index.queryScope === queryScope)
+    .map((index) => index.fields.map(describeField))
+    .filter((part) => part.every((field) => wanted.includes(field)))
+    .filter((part) => fields.at(-1)?.arrayConfig || part.at(-1) === wanted.at(-1));
+  return wanted.every((field) => parts.flat().includes(field));
+}
 
 /** Firestore indexes each field of a collection by itself, unless the index file overrides that field. */
 function isAutomatic({ collectionGroup, queryScope, fields }: Index) {
@@ -53,7 +58,6 @@ export async function undeclaredIndexes(projectId: string): Promise<string[]> {
       queryScope: index.queryScope,
       fields: index.fields.filter(({ fieldPath }) => fieldPath !== '__name__'),
     }))
-    .filter((index) => !isAutomatic(index))
-    .map(describeIndex)
-    .filter((index) => !DECLARED.has(index));
+    .filter((index) => !isAutomatic(index) && !isDeclared(index))
+    .map(describeIndex);
 }
