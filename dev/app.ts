@@ -1,11 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { createApp } from '@fifthset/frontend/App';
+import { createServices } from '@fifthset/frontend/src/services/createServices';
 import { connectFirebase } from '@fifthset/frontend/src/services/firebase';
 import { connectToSite } from '../test/emulator/connectToSite';
 import { PROJECT, siteAt, urlOf } from '../test/emulator/site';
 import { deviceNotifier } from './standIns/deviceNotifier';
 import { documentMedia } from './standIns/documentMedia';
+import { emulatorDocuments } from './standIns/emulatorDocuments';
 import { sharedMedia } from './standIns/serverClient';
 import { withVerificationBanner } from './verificationBanner';
 
@@ -16,5 +18,7 @@ const firebase = connectToSite(connectFirebase(PROJECT), site);
 const standIns = urlOf(site, 'standIns');
 const media = Platform.OS === 'web' ? sharedMedia(standIns) : documentMedia();
 const notifier = deviceNotifier(standIns, () => firebase.auth.currentUser?.uid);
+const services = createServices({ firebase, media, notifier });
+const documents = emulatorDocuments(services.documents, site, firebase.auth);
 
-registerRootComponent(withVerificationBanner(createApp({ firebase, media, notifier }), firebase.auth, site));
+registerRootComponent(withVerificationBanner(createApp({ ...services, documents }), firebase.auth, site));

@@ -3,12 +3,10 @@ import { SetupNotice } from './src/components/account/SetupNotice';
 import { ServicesContext } from './src/context/services';
 import { AccountGate } from './src/navigation/AccountGate';
 import { Root } from './src/navigation/Root';
-import { createServices, type Dependencies } from './src/services/createServices';
+import type { Services } from './src/services/createServices';
 
-/** The whole app, over whatever Firebase project, MediaStore and Notifier an entry point hands in. */
-export function createApp(dependencies: Dependencies): ComponentType {
-  const services = createServices(dependencies);
-
+/** The whole app, over the services that an entry point hands in. */
+export function createApp(services: Services): ComponentType {
   return function App(): ReactNode {
     return (
       <Root>

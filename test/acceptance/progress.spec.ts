@@ -77,6 +77,7 @@ test('a deletion and an activity show at once with no signal, and reach the expo
   await page.context().setOffline(false);
   await expect(button(page, /Beach volleyball/)).not.toContainText('Not synced');
   await expect.poll(() => server.db.get('dailyLoad', `${ida.id}_${first}`)).not.toBeNull();
+  await expect(text(page, 'No connection')).toBeHidden();
   await button(page, 'Export').click();
   expect(await exportedRows(page)).toMatchObject([{ Date: first, Workout: "'=1+1", 'Weight (kg)': '62.5', Reps: '5' }]);
   await page.getByRole('radio', { name: /^Daily load/ }).click();
