@@ -7,7 +7,7 @@ import { ProgressCharts } from '../../components/progress/ProgressCharts';
 import { ListRow, Notice, QueryList, RowGroup, Screen, Section } from '../../components/ui';
 import { mapLoadable } from '../../hooks/loadables';
 import { useExerciseHistory } from '../../hooks/progress/useExerciseHistory';
-import type { ViewedAthlete } from '../../hooks/progress/useViewedAthlete';
+import type { WhoseTraining } from '../../hooks/progress/useWhoseTraining';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useNow';
 import { formatRelativeDay } from '../../utils/dates';
@@ -19,7 +19,7 @@ function within(results: readonly ExerciseResult[], period: Period, today: Day):
 }
 
 /** One exercise: its bests of all time, then charts and workouts for a chosen period. */
-export function ExerciseProgress({ athlete, exerciseId }: { athlete: ViewedAthlete; exerciseId: string }): ReactNode {
+export function ExerciseProgress({ athlete, exerciseId }: { athlete: WhoseTraining; exerciseId: string }): ReactNode {
   const { t } = useTranslation('progress');
   const navigation = useAppNavigation();
   const today = useToday();

@@ -4,7 +4,7 @@ import { CSV_DIALECTS } from '@fifthset/domain/text';
 import { PeriodPicker } from '../../components/progress/PeriodPicker';
 import { Button, CheckRow, RecordView, RowGroup, Screen, Section } from '../../components/ui';
 import { useExport, type ExportChoice } from '../../hooks/progress/useExport';
-import { useViewedAthlete } from '../../hooks/progress/useViewedAthlete';
+import { useWhoseTraining } from '../../hooks/progress/useWhoseTraining';
 import { useDocument } from '../../hooks/useDocuments';
 import type { ScreenProps } from '../../types/routes';
 
@@ -12,7 +12,7 @@ const TABLES = ['sets', 'load'] as const;
 
 export function ExportScreen({ route: { params } }: ScreenProps<'Export'>): ReactNode {
   const { t } = useTranslation('progress');
-  const athlete = useViewedAthlete(params?.athleteId);
+  const athlete = useWhoseTraining(params?.athleteId);
   const stored = useDocument('loadSummaries', athlete.id);
   const summary = stored.data;
   const save = useExport(athlete.id);

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, MenuSheet, Notice, QueryList, Screen, Section } from '../../components/ui';
 import { useSessionHistory } from '../../hooks/progress/useSessionHistory';
-import { useViewedAthlete } from '../../hooks/progress/useViewedAthlete';
+import { useWhoseTraining } from '../../hooks/progress/useWhoseTraining';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToday } from '../../hooks/useNow';
 import type { ScreenProps } from '../../types/routes';
@@ -12,7 +12,7 @@ import { HistoryEntry } from './HistoryEntry';
 
 export function HistoryScreen({ navigation, route: { params } }: ScreenProps<'History'>): ReactNode {
   const { t } = useTranslation('progress');
-  const athlete = useViewedAthlete(params?.athleteId);
+  const athlete = useWhoseTraining(params?.athleteId);
   const sessions = useSessionHistory(athlete.id);
   const online = useIsOnline();
   const today = useToday();

@@ -5,7 +5,7 @@ import { RecordRow } from '../../components/progress/RecordRow';
 import { IconButton, QueryList, Screen, SearchInput } from '../../components/ui';
 import { mapLoadable } from '../../hooks/loadables';
 import { useExerciseRecords } from '../../hooks/progress/useExerciseRecords';
-import type { ViewedAthlete } from '../../hooks/progress/useViewedAthlete';
+import type { WhoseTraining } from '../../hooks/progress/useWhoseTraining';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useNow';
 
@@ -14,7 +14,7 @@ function lastTrainedFirst(a: ExerciseRecord, b: ExerciseRecord): number {
 }
 
 /** Every exercise that an athlete has logged, each leading to its charts. */
-export function TrainedExercises({ athlete }: { athlete: ViewedAthlete }): ReactNode {
+export function TrainedExercises({ athlete }: { athlete: WhoseTraining }): ReactNode {
   const { t } = useTranslation('progress');
   const navigation = useAppNavigation();
   const today = useToday();

@@ -1,7 +1,7 @@
 import { useSignedInUser } from '../../context/user';
 import { useDocument } from '../useDocuments';
 
-export interface ViewedAthlete {
+export interface WhoseTraining {
   id: string;
   own: boolean;
   /** Given only for someone else, to say whose screen this is. */
@@ -9,7 +9,7 @@ export interface ViewedAthlete {
 }
 
 /** The athlete that a route names, or else the user. */
-export function useViewedAthlete(athleteId: string | undefined): ViewedAthlete {
+export function useWhoseTraining(athleteId: string | undefined): WhoseTraining {
   const user = useSignedInUser();
   const id = athleteId ?? user.id;
   const own = id === user.id;
