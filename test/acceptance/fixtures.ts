@@ -1,11 +1,9 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import type { Credentials } from '@fifthset/domain';
+import { NETWORK_NOISE } from '../emulator/browser';
 import { openLocalServer, type LocalServer } from '../emulator/localServer';
 import { TEST_SITE } from '../emulator/testSite';
 import { signIn } from './steps';
-
-/** What a browser logs by itself when a request is refused or the network is gone. */
-const NETWORK_NOISE = /Failed to load resource|Could not reach Cloud Firestore backend/;
 
 interface Fixtures {
   /** A new phone: signed in and on Home if given a person, and on Welcome otherwise. Console errors fail the test. */

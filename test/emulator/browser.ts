@@ -3,6 +3,9 @@ import { SetupError } from './processes';
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'en-GB', timezoneId: 'UTC' };
 
+/** What a browser logs by itself when a request is refused or the network is gone. */
+export const NETWORK_NOISE = /Failed to load resource|Could not reach Cloud Firestore backend/;
+
 export function launchOptions() {
   const executablePath = process.env.CHROMIUM ?? findOnPath('chromium', 'chromium-browser', 'google-chrome');
   if (!executablePath) throw new SetupError('Chromium is missing. Put it on the PATH, or set CHROMIUM to its path.');
