@@ -1,6 +1,6 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import type { Credentials } from '@fifthset/domain';
-import { NETWORK_NOISE } from '../emulator/browser';
+import { hangUpOnLeaving, NETWORK_NOISE } from '../emulator/browser';
 import { openLocalServer, type LocalServer } from '../emulator/localServer';
 import { TEST_SITE } from '../emulator/testSite';
 import { signIn } from './steps';
@@ -22,6 +22,7 @@ export const test = base.extend<Fixtures, { server: LocalServer }>({
     await provide(async (person, options) => {
       const page = await (await browser.newContext(options)).newPage();
       pages.push(page);
+      hangUpOnLeaving(page);
       page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
       page.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_NOISE.test(message.text())) errors.push(message.text());

@@ -6,5 +6,7 @@ export const announceNotice: Announcer<'inbox'> = async ({ parentId, before, aft
 
   const [coach, athlete] = await Promise.all([db.get('users', parentId), db.get('access', after.athleteId)]);
   if (!coach?.notify.highRisk || !athlete?.coachIds.includes(coach.id)) return [];
-  return [{ userId: coach.id, title: 'New alert', body: 'One of your athletes needs a look. Open Fifth Set to see who.' }];
+  return [
+    { userId: coach.id, title: 'New alert', body: 'One of your athletes needs a look. Open Fifth Set to see who.' },
+  ];
 };

@@ -14,7 +14,9 @@ export interface AthleteLoad extends LoadHistory {
 export function athleteLoad(latest: readonly DailyLoad[], firstLoadOn: Day | null, today: Day): AthleteLoad {
   // Days are published one by one, so something that was moved is on both of its days for a moment.
   const dayOf = new Map(latest.flatMap(({ date, sources }) => sources.map(({ id }) => [id, date])));
-  const entries = latest.map(({ date, sources }) => [date, sources.filter(({ id }) => dayOf.get(id) === date)] as const);
+  const entries = latest.map(
+    ({ date, sources }) => [date, sources.filter(({ id }) => dayOf.get(id) === date)] as const,
+  );
   const days = Object.fromEntries(entries.map(([date, sources]) => [date, totalLoad(sources)]));
 
   const loaded = Object.keys(days).filter((date) => days[date]);

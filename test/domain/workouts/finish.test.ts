@@ -113,7 +113,12 @@ test('case 11: a correction keeps the workout’s id, day and targets, and repla
   const corrected = finish(typeSetValue(reopened, nth(reopened, 0), 'weightKg', '60'), { ...first.record, rpe: 6 });
 
   expect(corrected.sets).toEqual([{ ...first.sets[0], weightKg: 60 }]);
-  expect(corrected.record).toEqual({ ...first.record, rpe: 6, load: 240, totals: { ...first.record.totals, volumeKg: 300 } });
+  expect(corrected.record).toEqual({
+    ...first.record,
+    rpe: 6,
+    load: 240,
+    totals: { ...first.record.totals, volumeKg: 300 },
+  });
 });
 
 test('a repeat offers what was done, unticked', () => {

@@ -140,20 +140,23 @@ test('after any changes the log survives a restart, saves, and reopens as the sa
   const text = fc.oneof(fc.constantFrom('62,5', '3.21', '0', '', '600'), fc.string({ maxLength: 4 }));
 
   fc.assert(
-    fc.property(fc.array(fc.tuple(fc.constantFrom(...changes), fc.nat(), text), { maxLength: 30, size: 'max' }), (steps) => {
-      let log = circuit();
-      for (const [change, pick, typed] of steps) {
-        const count = placedRows(log.items).length;
-        if (count > 0) log = change(log, nth(log, pick % count), typed);
-      }
-      expect(workoutLogSchema.parse(JSON.parse(JSON.stringify(log)))).toEqual(log);
-      fc.pre(!firstFaultyRow(log));
+    fc.property(
+      fc.array(fc.tuple(fc.constantFrom(...changes), fc.nat(), text), { maxLength: 30, size: 'max' }),
+      (steps) => {
+        let log = circuit();
+        for (const [change, pick, typed] of steps) {
+          const count = placedRows(log.items).length;
+          if (count > 0) log = change(log, nth(log, pick % count), typed);
+        }
+        expect(workoutLogSchema.parse(JSON.parse(JSON.stringify(log)))).toEqual(log);
+        fc.pre(!firstFaultyRow(log));
 
-      const write = finish(log);
-      const { sets } = newOutboxEntry(write, { updatedAt: 1, writeId: 'first' });
-      expect(sets.filter(({ done }) => done)).toHaveLength(countTicks(log).done);
-      expect(finish(logFromSession(write.record.items, sets))).toEqual(write);
-    }),
+        const write = finish(log);
+        const { sets } = newOutboxEntry(write, { updatedAt: 1, writeId: 'first' });
+        expect(sets.filter(({ done }) => done)).toHaveLength(countTicks(log).done);
+        expect(finish(logFromSession(write.record.items, sets))).toEqual(write);
+      },
+    ),
     { seed: 4, numRuns: 300 },
   );
 });

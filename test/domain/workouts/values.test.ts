@@ -61,7 +61,10 @@ describe('typed values', () => {
 
   test('last time’s set can be copied in', () => {
     const log = squats();
-    expect(readFirst(fillRow(log, nth(log, 0), { weightKg: 57.5, reps: 6 })).values).toEqual({ weightKg: 57.5, reps: 6 });
+    expect(readFirst(fillRow(log, nth(log, 0), { weightKg: 57.5, reps: 6 })).values).toEqual({
+      weightKg: 57.5,
+      reps: 6,
+    });
   });
 });
 

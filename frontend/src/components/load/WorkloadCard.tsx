@@ -24,7 +24,11 @@ export function WorkloadCard({ load, children }: PropsWithChildren<{ load: Athle
         figures={[
           { caption: t('figures.acute'), value: formatLoad(acute) },
           { caption: t('figures.chronic'), value: formatLoad(chronic) },
-          { caption: t('figures.ratio'), value: ratio === null ? t('noRatio') : formatRatio(ratio), ink: BAND_TONES[band] },
+          {
+            caption: t('figures.ratio'),
+            value: ratio === null ? t('noRatio') : formatRatio(ratio),
+            ink: BAND_TONES[band],
+          },
         ]}
       />
       <BandExplanation history={load} today={load.today} />
