@@ -45,7 +45,11 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/.cache', 'dev/.data']),
   expo,
   {
-    settings: { 'import/resolver': { node: { preserveSymlinks: false, extensions: ['.ts', '.tsx', '.js', '.json'] } } },
+    settings: {
+      // Or the search for cycles parses every library.
+      'import/ignore': ['node_modules', '\\.(json|png|wav)$'],
+      'import/resolver': { node: { preserveSymlinks: false, extensions: ['.ts', '.tsx', '.js', '.json'] } },
+    },
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
