@@ -11,8 +11,8 @@ import { TEST_SITE } from '../emulator/testSite';
 import { TOUR_FILE, type Tour } from './tour';
 
 async function idsOf({ server, people, firstTeam, today }: DemoClub) {
-  const first = async <Name extends CollectionName>(name: Name, where: Query<Name>['where'] = []) =>
-    runQuery(await server.db.list(name, {}), { where })[0].id;
+  const first = async <Name extends CollectionName>(name: Name, where: Query<Name>['where'] = [], by = 'id') =>
+    runQuery(await server.db.list(name, {}), { where, orderBy: [by, 'asc'] })[0].id;
   const hers = ['athleteId', '==', people.ana.id] as const;
   const ours = ['teamIds', 'array-contains', firstTeam.id] as const;
 
@@ -23,11 +23,11 @@ async function idsOf({ server, people, firstTeam, today }: DemoClub) {
     club: await first('clubs'),
     post: await first('posts'),
     plan: await first('plans', [['ownerId', '==', people.marta.id]]),
-    session: await first('sessions', [hers]),
+    session: await first('sessions', [hers, ['kind', '==', 'workout']], 'date'),
     openAssignment: await first('assignments', [hers, ['dueDate', '==', today]]),
-    doneAssignment: await first('assignments', [hers, ['status', '==', 'done']]),
-    pastEvent: await first('events', [ours, ['date', '<', today]]),
-    nextEvent: await first('events', [ours, ['date', '>', today]]),
+    doneAssignment: await first('assignments', [hers, ['status', '==', 'done']], 'dueDate'),
+    pastEvent: await first('events', [ours, ['date', '<', today]], 'date'),
+    nextEvent: await first('events', [ours, ['date', '>', today]], 'date'),
   };
 }
 
