@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import type { Credentials } from '@fifthset/domain';
-import { hangUpOnLeaving, NETWORK_NOISE } from '../emulator/browser';
+import { NETWORK_NOISE } from '../emulator/browser';
+import { reconnectWhenStuck, stopListeningOnLeave } from '../emulator/listeners';
 import { openLocalServer, type LocalServer } from '../emulator/localServer';
 import { TEST_SITE } from '../emulator/testSite';
 import { signIn } from './steps';
@@ -18,11 +19,13 @@ export const test = base.extend<Fixtures, { server: LocalServer }>({
   openPhone: async ({ browser }, provide) => {
     const errors: string[] = [];
     const pages: Page[] = [];
+    const reconnecting = reconnectWhenStuck();
 
     await provide(async (person, options) => {
       const page = await (await browser.newContext(options)).newPage();
       pages.push(page);
-      hangUpOnLeaving(page);
+      stopListeningOnLeave(page);
+      reconnecting.watch(page);
       page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
       page.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_NOISE.test(message.text())) errors.push(message.text());
@@ -33,6 +36,7 @@ export const test = base.extend<Fixtures, { server: LocalServer }>({
       return page;
     });
 
+    reconnecting.stop();
     await Promise.all(pages.map((page) => page.context().close()));
     expect(errors).toEqual([]);
   },

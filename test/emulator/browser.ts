@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { findOnPath } from './prerequisites';
 import { SetupError } from './processes';
 
@@ -21,20 +20,4 @@ export function launchOptions() {
       '--disable-gpu',
     ],
   };
-}
-
-/** A page that closes or reloads says no goodbye, and the emulator would go on running its queries after every commit. */
-export function hangUpOnLeaving(page: Page) {
-  const goodbyes = new Set<string>();
-  page.on('request', (request) => {
-    const { origin, pathname, searchParams } = new URL(request.url());
-    const session = searchParams.get('SID');
-    if (session) goodbyes.add(`${origin}${pathname}?VER=8&SID=${encodeURIComponent(session)}&RID=0&TYPE=terminate`);
-  });
-
-  function hangUp() {
-    void Promise.allSettled([...goodbyes].map((url) => fetch(url)));
-    goodbyes.clear();
-  }
-  page.on('domcontentloaded', hangUp).on('close', hangUp);
 }
