@@ -13,6 +13,7 @@ export * from './Figures';
 export * from './Icon';
 export * from './IconButton';
 export * from './Input';
+export * from './InputBox';
 export * from './Labelled';
 export * from './ListRow';
 export * from './Menu';

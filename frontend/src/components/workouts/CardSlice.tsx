@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, corners, spacing } from '../../constants/theme';
+import { unlayered } from './unlayered';
 
 interface Props extends PropsWithChildren {
   top: boolean;
@@ -11,7 +12,7 @@ interface Props extends PropsWithChildren {
 /** One line of a card. Stacked, they look like a single card, of which a list need only draw what is in sight. */
 export function CardSlice({ top, bottom, current, children }: Props): ReactNode {
   return (
-    <View style={[styles.slice, top && styles.top, bottom && styles.bottom, current && styles.current]}>
+    <View style={[unlayered, styles.slice, top && styles.top, bottom && styles.bottom, current && styles.current]}>
       {children}
     </View>
   );

@@ -8,6 +8,7 @@ import { Icon, Row, Text, Touchable } from '../ui';
 import { setColumns } from './setColumns';
 import { SetRowLead } from './SetRowLead';
 import { SetValueInput } from './SetValueInput';
+import { unlayered } from './unlayered';
 
 interface Props {
   itemId: string;
@@ -46,8 +47,8 @@ export function SetRow(props: Props): ReactNode {
   );
 
   return (
-    <View ref={frame} collapsable={false} style={[styles.row, row.done && styles.done]}>
-      <Row gap="xs">
+    <View ref={frame} collapsable={false} style={[unlayered, styles.row, row.done && styles.done]}>
+      <Row gap="xs" style={unlayered}>
         <SetRowLead {...key} setName={setName} number={number} last={last} actions={actions} />
         {shown.map((name) => (
           <SetValueInput
@@ -67,7 +68,7 @@ export function SetRow(props: Props): ReactNode {
           aria-label={setName}
           aria-checked={row.done}
           onPress={() => actions.toggle(key)}
-          style={[setColumns.edge, styles.tick, current && styles.tickNext, row.done && styles.ticked]}
+          style={[unlayered, setColumns.edge, styles.tick, current && styles.tickNext, row.done && styles.ticked]}
         >
           <Icon name="checkmark" size={24} ink={row.done ? 'onFill' : current ? 'brand' : 'secondary'} />
         </Touchable>

@@ -7,6 +7,7 @@ import type { SetRowActions } from '../../types/workouts';
 import { formatSet } from '../../utils/sets';
 import { Text, Touchable } from '../ui';
 import { setColumns } from './setColumns';
+import { unlayered } from './unlayered';
 
 interface Props extends RowKey {
   setName: string;
@@ -26,16 +27,16 @@ export const SetRowLead = memo(function SetRowLead({ setName, number, last, acti
         aria-label={t('item.options', { name: setName })}
         haptic="light"
         onPress={() => actions.openMenu(key)}
-        style={[setColumns.edge, styles.centred]}
+        style={[unlayered, setColumns.edge, styles.centred]}
       >
-        <View style={[styles.number, number === null && styles.warmUp]}>
-          <Text variant="smallStrong" ink={number === null ? 'caution' : 'main'} center>
+        <View style={[unlayered, styles.number, number === null && styles.warmUp]}>
+          <Text variant="smallStrong" ink={number === null ? 'caution' : 'main'} center style={unlayered}>
             {number ?? t('set.warmUpMark')}
           </Text>
         </View>
       </Touchable>
       {last === null && (
-        <Text aria-hidden ink="secondary" center style={setColumns.last}>
+        <Text aria-hidden ink="secondary" center style={[unlayered, setColumns.last]}>
           {t('set.none')}
         </Text>
       )}
@@ -44,9 +45,9 @@ export const SetRowLead = memo(function SetRowLead({ setName, number, last, acti
           aria-label={t('set.useLast', { set: setName, values: formatSet(last) })}
           haptic="light"
           onPress={() => actions.fill(key, last)}
-          style={[setColumns.last, styles.centred]}
+          style={[unlayered, setColumns.last, styles.centred]}
         >
-          <Text variant="small" ink="secondary" center>
+          <Text variant="small" ink="secondary" center style={unlayered}>
             {formatSet(last).replace('× ', '×\u00A0')}
           </Text>
         </Touchable>

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { sizes } from '../../constants/theme';
 import type { SetCell, SetRowActions } from '../../types/workouts';
-import { Input } from '../ui';
+import { InputBox } from '../ui';
+import { FieldIsland } from './FieldIsland';
 import { setColumns } from './setColumns';
 
 interface Props extends SetCell {
@@ -21,12 +22,10 @@ export const SetValueInput = memo(function SetValueInput(props: Props): ReactNod
 
   return (
     <View style={[styles.place, cell.name === 'reps' ? setColumns.reps : setColumns.value]}>
-      {/* Out of the flow, or a browser would lay out every field in the list again at each keystroke. */}
-      <View style={StyleSheet.absoluteFill}>
-        <Input
+      <FieldIsland>
+        <InputBox
           ref={ref}
           cell
-          hideLabel
           label={t('set.field', { set: setName, value: t(`set.values.${cell.name}`) })}
           placeholder={optional ? t('set.none') : undefined}
           inputMode={cell.name === 'reps' ? 'numeric' : 'decimal'}
@@ -40,7 +39,7 @@ export const SetValueInput = memo(function SetValueInput(props: Props): ReactNod
           onFocus={() => actions.focus(cell)}
           onBlur={() => actions.blur(cell)}
         />
-      </View>
+      </FieldIsland>
     </View>
   );
 });

@@ -1,11 +1,18 @@
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { OutboxEntry, SyncedName } from '@fifthset/domain';
 import { useWorkspace } from '../../context/workspace';
 import type { DeviceStatus } from '../../store';
 
 export function useSyncStatus(): DeviceStatus & { entries: readonly OutboxEntry[] } {
   const { outbox, status } = useWorkspace().stores;
-  return { ...useStore(status), ...useStore(outbox) };
+  return {
+    ...useStore(
+      status,
+      useShallow((state) => state),
+    ),
+    ...useStore(outbox),
+  };
 }
 
 /** Whether the server has this device's latest version of one record. */
