@@ -1,5 +1,6 @@
 import type { GuardianLink } from '../guardians/records';
-import { compareNames, type Membership } from '../teams';
+import { compareNames } from '../common';
+import type { Membership } from '../teams';
 
 export interface Contact {
   id: string;

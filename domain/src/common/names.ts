@@ -15,3 +15,12 @@ export function nameMatches(name: string, typed: string): boolean {
 export function searchPeople<T extends { name: string }>(people: readonly T[], typed: string): T[] {
   return people.filter(({ name }) => nameMatches(name, typed));
 }
+
+// Made on first use, since it loads the locale's tables.
+let collator: Intl.Collator | undefined;
+
+/** Alphabetical, with U9 before U12. */
+export function compareNames(a: string, b: string): number {
+  collator ??= new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
+  return collator.compare(a, b);
+}

@@ -1,5 +1,4 @@
-import { addDays, DAY_MS, localDay, nameMatches, type Day } from '../common';
-import { compareNames } from '../teams/tree';
+import { addDays, compareNames, DAY_MS, localDay, nameMatches, type Day } from '../common';
 import type { LoadSummary } from './records';
 import { ACUTE_DAYS, workload, type LoadHistory, type Workload } from './workload';
 

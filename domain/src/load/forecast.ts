@@ -1,5 +1,4 @@
-import { addDays, type Day } from '../common';
-import { compareNames } from '../teams/tree';
+import { addDays, compareNames, type Day } from '../common';
 import type { AthleteLoad } from './athleteLoad';
 import type { Outlook } from './calls';
 import type { LoadSource, LoadSummary } from './records';

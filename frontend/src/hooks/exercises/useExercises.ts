@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import {
+  compareNames,
   BUILT_IN_EXERCISES,
   newOwnedId,
   type Exercise,
@@ -16,7 +17,7 @@ export function useOwnExercises(): Loadable<Exercise[]> {
   const { userId } = useWorkspace();
   const own = useDocuments('exercises', { where: [['ownerId', '==', userId]] }, { keep: true });
 
-  return useMemo(() => mapLoadable(own, (found) => [...found].sort((a, b) => a.name.localeCompare(b.name))), [own]);
+  return useMemo(() => mapLoadable(own, (found) => [...found].sort((a, b) => compareNames(a.name, b.name))), [own]);
 }
 
 /** Everything that can be put in a plan or a workout. The built-in exercises never wait for the user's own. */

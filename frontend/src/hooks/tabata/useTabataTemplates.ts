@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { newOwnedId, type NamedTabata, type TabataTemplate } from '@fifthset/domain';
+import { compareNames, newOwnedId, type NamedTabata, type TabataTemplate } from '@fifthset/domain';
 import { useFeedback } from '../../context/feedback';
 import { useWorkspace } from '../../context/workspace';
 import type { Loadable } from '../../types/loadable';
@@ -11,7 +11,7 @@ import { useDocuments } from '../useDocuments';
 export function useTabataTemplates(): Loadable<TabataTemplate[]> {
   const { userId } = useWorkspace();
   const templates = useDocuments('tabataTemplates', { where: [['ownerId', '==', userId]] }, { keep: true });
-  return mapLoadable(templates, (found) => [...found].sort((a, b) => a.name.localeCompare(b.name)));
+  return mapLoadable(templates, (found) => [...found].sort((a, b) => compareNames(a.name, b.name)));
 }
 
 interface TemplateActions {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { unique, type Conversation } from '@fifthset/domain';
+import { compareNames, unique, type Conversation } from '@fifthset/domain';
 import { Avatar, Button, Icon, ListRow, Notice, Sheet } from '../../components/ui';
 import { useSignedInUser } from '../../context/user';
 import { useLeaveGroup } from '../../hooks/chat/useLeaveGroup';
@@ -20,7 +20,7 @@ export function ParticipantsSheet({ conversation, onClose }: Props): ReactNode {
   const { type, memberIds, guardianIds, wardIds } = conversation;
 
   const byName = (ids: string[]): string[] =>
-    [...ids].sort((a, b) => nameIn(conversation, a).localeCompare(nameIn(conversation, b)));
+    [...ids].sort((a, b) => compareNames(nameIn(conversation, a), nameIn(conversation, b)));
 
   function renderPerson({ item: id }: { item: string }): ReactElement {
     const name = nameIn(conversation, id);
