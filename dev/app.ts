@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { createApp } from '@fifthset/frontend/App';
 import { createServices } from '@fifthset/frontend/src/services/createServices';
 import { connectFirebase } from '@fifthset/frontend/src/services/firebase';
-import { connectToSite } from '../test/emulator/connectToSite';
+import { connectToSite, firestoreAt } from '../test/emulator/connectToSite';
 import { PROJECT, siteAt, urlOf } from '../test/emulator/site';
 import { deviceNotifier } from './standIns/deviceNotifier';
 import { documentMedia } from './standIns/documentMedia';
@@ -13,7 +13,8 @@ import { withVerificationBanner } from './verificationBanner';
 
 const address = new URL(Platform.OS === 'web' ? window.location.href : String(process.env.EXPO_PUBLIC_DEV_ADDRESS));
 const site = siteAt(address.hostname, Number(address.port));
-const firebase = connectToSite(connectFirebase(PROJECT), site);
+const firebase = connectFirebase(PROJECT, firestoreAt(site));
+connectToSite(firebase, site);
 
 const standIns = urlOf(site, 'standIns');
 const media = Platform.OS === 'web' ? sharedMedia(standIns) : documentMedia();

@@ -26,10 +26,10 @@ export async function enterCredentials(
   await button(page, action).click();
 }
 
-/** A phone has every screen installed. A browser must fetch them before a test takes its network away. */
+/** A phone has the whole app installed. A browser must fetch its three parts before a test takes its network away. */
 export async function appLoaded(page: Page) {
   await page.waitForFunction(
-    () => performance.getEntriesByType('resource').filter(({ name }) => name.endsWith('.js')).length > 1,
+    () => performance.getEntriesByType('resource').filter(({ name }) => name.endsWith('.js')).length >= 3,
   );
 }
 

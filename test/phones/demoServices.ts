@@ -37,6 +37,7 @@ export function demoServices(userId: string | null) {
   return {
     accounts,
     documents,
+    openDatabase: () => undefined,
     storage,
     call: unreachable,
     remote: { send: unreachable, time: async () => Date.now() },

@@ -7,6 +7,7 @@ import { CrashBoundary } from '../components/ui';
 import { colors } from '../constants/theme';
 import { useDeviceRegistration } from '../hooks/account/useDeviceRegistration';
 import { useDeviceTimeZone } from '../hooks/account/useDeviceTimeZone';
+import { useOpenDatabase } from '../hooks/account/useOpenDatabase';
 import type { Routes } from '../types/routes';
 import { deferredScreen, useDeferredScreens } from './deferredScreens';
 import { MainTabs } from './MainTabs';
@@ -46,6 +47,7 @@ export function RootStack(): ReactNode {
     Linking.getLinkingURL() === spentLink ? { routes: [{ name: 'Tabs' }] } : undefined,
   );
   const [painted, setPainted] = useState(false);
+  useOpenDatabase(painted);
   useDeferredScreens(painted);
   useDeviceRegistration();
   useDeviceTimeZone();

@@ -1,17 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ComponentType, ReactNode } from 'react';
-import { Refusal } from '@fifthset/domain';
 import { QueryView, Screen } from '../components/ui';
 import type { Loadable } from '../types/loadable';
 import type { Routes, TabRoutes } from '../types/routes';
+import { rethrowImportFailure } from '../utils/imports';
 
 type DeferredRoute = Exclude<keyof Routes | keyof TabRoutes, 'Tabs' | 'Home'>;
 type Screens = Record<`${DeferredRoute}Screen`, unknown>;
 
 function loadScreens(): Promise<Screens> {
-  return import('../screens').catch((cause: unknown) => {
-    throw cause instanceof Error && cause.name === 'AsyncRequireError' ? new Refusal('noConnection', { cause }) : cause;
-  });
+  return import('../screens').catch(rethrowImportFailure);
 }
 
 /** Charts, gestures and every other screen load in one piece, after Home and before anyone could be offline. */

@@ -1,22 +1,27 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
-import { initializeFirestore, type Firestore } from 'firebase/firestore';
+import type { FirestoreSettings } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 import type { FirebaseSettings } from '../config/environment';
+import { rethrowImportFailure } from '../utils/imports';
 import { authPersistence } from './authPersistence';
+import type { Database } from './database';
 
 export interface Firebase {
   auth: Auth;
-  firestore: Firestore;
   functions: Functions;
+  loadDatabase: () => Promise<Database>;
 }
 
-export function connectFirebase({ region, ...options }: FirebaseSettings): Firebase {
+export function connectFirebase({ region, ...options }: FirebaseSettings, firestore?: FirestoreSettings): Firebase {
   const app = initializeApp(options);
 
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
-    firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
     functions: getFunctions(app, region),
+    async loadDatabase() {
+      const { createDatabase } = await import('./database').catch(rethrowImportFailure);
+      return createDatabase(app, firestore);
+    },
   };
 }

@@ -1,21 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { newProfileSchema } from '@fifthset/domain';
-import { Button, Chips, DateInput, Field, Input, Screen, SubmitButton } from '../../components/ui';
+import { Chips, DateInput, Field, Input, Screen, SubmitButton } from '../../components/ui';
 import { useServices } from '../../context/services';
 import { useOpeningInvite } from '../../hooks/account/useOpeningInvite';
-import { useSignOut } from '../../hooks/account/useSignOut';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useToday } from '../../hooks/useNow';
 import { deviceTimeZone } from '../../utils/dates';
 import { GuardianEmailField } from './GuardianEmailField';
+import { SignOutButton } from './SignOutButton';
 
 const AS_GUARDIAN = { role: 'athlete', guardianFirst: true } as const;
 
 export function FirstRunScreen(): ReactNode {
   const { t } = useTranslation('account');
   const { call } = useServices();
-  const signOut = useSignOut();
   const today = useToday();
   const roles = newProfileSchema.shape.role.options.map((value) => ({ value, label: t(`roles.${value}`) }));
 
@@ -30,7 +29,7 @@ export function FirstRunScreen(): ReactNode {
   return (
     <Screen
       title={t('firstRun.title')}
-      actions={<Button variant="quiet" size="small" label={t('signOut.action')} onPress={signOut.run} />}
+      actions={<SignOutButton />}
       footer={<SubmitButton form={form} size="large" label={t('firstRun.continue')} />}
     >
       <Field

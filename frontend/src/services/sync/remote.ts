@@ -21,7 +21,7 @@ export interface Remote {
   time(): Promise<number>;
 }
 
-export function createRemote(firestore: Firestore, time: Remote['time']): Remote {
+export function createSend(firestore: Firestore): Remote['send'] {
   /** Reads the server's copy, and runs `otherwise` if that does not settle the entry. */
   function compare(entry: OutboxEntry, otherwise: (tx: Transaction) => Delivery['outcome']): Promise<Delivery> {
     return runTransaction(
@@ -35,22 +35,18 @@ export function createRemote(firestore: Firestore, time: Remote['time']): Remote
     );
   }
 
-  return {
-    time,
-
-    async send(userId, entry) {
-      try {
-        return await compare(entry, (tx) => {
-          for (const { path, fields } of storedDocuments(entry, userId, serverTimestamp())) {
-            tx.set(doc(firestore, path), fields);
-          }
-          return 'synced';
-        });
-      } catch (error) {
-        if (!isRefusal(fromFirebase(error), 'notAllowed')) rethrow(error);
-        // Rules deny a write that lost a race exactly as they deny an invalid one. A second look tells them apart.
-        return compare(entry, () => 'refused').catch(rethrow);
-      }
-    },
+  return async (userId, entry) => {
+    try {
+      return await compare(entry, (tx) => {
+        for (const { path, fields } of storedDocuments(entry, userId, serverTimestamp())) {
+          tx.set(doc(firestore, path), fields);
+        }
+        return 'synced';
+      });
+    } catch (error) {
+      if (!isRefusal(fromFirebase(error), 'notAllowed')) rethrow(error);
+      // Rules deny a write that lost a race exactly as they deny an invalid one. A second look tells them apart.
+      return compare(entry, () => 'refused').catch(rethrow);
+    }
   };
 }
