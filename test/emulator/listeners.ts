@@ -1,20 +1,10 @@
 // Two ways in which the Firestore emulator treats a browser's listeners unlike Firestore, and what makes up for them.
 import type { Page, Request } from '@playwright/test';
+import { chunks } from '@fifthset/domain';
+import { messagesIn, type ListenMessage } from './listenMessages';
 
 const STUCK_MS = 12_000;
-
-export interface ListenMessage {
-  addTarget?: {
-    targetId: number;
-    query?: { structuredQuery: { from: [{ collectionId: string }] } };
-  };
-  removeTarget?: number;
-}
-
-/** The messages in the body of one post to Firestore's channel. */
-export function messagesIn(body: string): ListenMessage[] {
-  return [...new URLSearchParams(body)].flatMap(([key, value]) => (key.endsWith('__data__') ? JSON.parse(value) : []));
-}
+const MESSAGES_A_POST = 100;
 
 /** The address of the session that a request belongs to. The request that opens one has none yet. */
 function sessionOf(request: Request) {
@@ -44,14 +34,17 @@ function recordSessions(page: Page, onMessage?: () => void) {
 }
 
 /** Repeats the session from its start, since the last post may have been cut off. The channel drops what it has had. */
-function removeTargets(session: string, said: ListenMessage[]) {
+async function removeTargets(session: string, said: ListenMessage[]) {
   const removed = new Set(said.map(({ removeTarget }) => removeTarget));
   const removals = said.flatMap(({ addTarget, ...rest }) =>
     addTarget && !removed.has(addTarget.targetId) ? { ...rest, removeTarget: addTarget.targetId } : [],
   );
-  const messages = [...said, ...removals].map((message, index) => [`req${index}___data__`, JSON.stringify(message)]);
-  const body = new URLSearchParams([['count', String(messages.length)], ['ofs', '0'], ...messages]);
-  return fetch(`${session}&AID=0`, { method: 'POST', body });
+
+  for (const [post, messages] of chunks([...said, ...removals], MESSAGES_A_POST).entries()) {
+    const body = new URLSearchParams({ count: String(messages.length), ofs: String(post * MESSAGES_A_POST) });
+    messages.forEach((message, index) => body.set(`req${index}___data__`, JSON.stringify(message)));
+    await fetch(`${session}&AID=0`, { method: 'POST', body });
+  }
 }
 
 /** The emulator keeps the listeners of a page that has closed or reloaded, and every later write waits for them. */
