@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { loginOf } from '@fifthset/dev/demo/people';
 import { groupBy } from '@fifthset/domain';
@@ -6,34 +5,10 @@ import { TEST_SITE } from '../emulator/testSite';
 import { STOPS } from '../tour/stops';
 import { readTour } from '../tour/tour';
 import { expect, test } from './fixtures';
+import { accessibilityFaults, clippedTexts, undersizedControls, wrongTexts } from './screenFaults';
+import { cutOffServer } from './steps';
 
 const SMALL_PHONE = { width: 320, height: 640 };
-/** A string's key, a placeholder, a generated id, or a value that was never there. */
-const RAW_TEXT = /(?<![@\w.])[a-z]+\.[a-z]\w+(?!\S*@)|\{\{|\b[A-Za-z0-9]{24,}|\b(undefined|null|NaN)\b|\[object/;
-
-function undersizedControls(page: Page) {
-  const controls =
-    'input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab], [role=slider]';
-  return page.locator(`:is(${controls}):visible`).evaluateAll((found) =>
-    found.flatMap((control) => {
-      const { width, height } = control.getBoundingClientRect();
-      return Math.round(Math.min(width, height)) < 44
-        ? `${control.ariaLabel ?? control.textContent}: ${width} × ${height}`
-        : [];
-    }),
-  );
-}
-
-async function accessibilityFaults(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  return grave.map(
-    ({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ class="[^"]*"/g, '')} ${nodes[0].any[0]?.message}`,
-  );
-}
 
 /** With SCREENSHOTS set to a folder, saves each screen at the three widths that the app is designed for. */
 async function photograph(page: Page, name: string) {
@@ -45,8 +20,30 @@ async function photograph(page: Page, name: string) {
   }
 }
 
+const title = (page: Page) => page.getByRole('heading', { name: /\w/ }).first();
+
+/** Hands a link to the running app, and waits for the old screen to go. */
+async function follow(page: Page, path: string) {
+  const old = await title(page).elementHandle();
+  await page.evaluate((to) => {
+    history.pushState(null, '', to);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+  await old!.waitForElementState('hidden');
+}
+
+async function expectFinished(page: Page, name: string) {
+  await expect(title(page), name).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' }), name).toHaveCount(0);
+  await photograph(page, name);
+
+  for (const find of [wrongTexts, undersizedControls, clippedTexts]) expect.soft(await find(page), name).toEqual([]);
+}
+
 for (const [who, stops] of groupBy(STOPS, (stop) => stop.who)) {
-  test(`every screen of ${who}’s opens from its link, finished and accessible`, async ({ openPhone }) => {
+  test(`every screen of ${who}’s opens from its link, finished and accessible, and offline too`, async ({
+    openPhone,
+  }) => {
     test.slow();
     const tour = readTour();
     const localStorage = Object.entries(tour.storage).map(([name, value]) => ({ name, value }));
@@ -55,19 +52,20 @@ for (const [who, stops] of groupBy(STOPS, (stop) => stop.who)) {
       storageState: { cookies: [], origins: [{ origin: TEST_SITE.url, localStorage }] },
     });
 
-    for (const { screen, link } of stops) {
-      await page.goto(`/${tour.pathOf(link)}`);
-      await expect(page.getByRole('heading', { name: /\w/ }).first(), screen).toBeVisible();
-      await expect(page.getByRole('progressbar', { name: 'Loading' }), screen).toHaveCount(0);
-      await photograph(page, `${screen}-${who}`);
-
-      const shown = await page.locator('body').innerText();
-      expect
-        .soft(shown.match(/Something went wrong|Couldn’t load this|You don’t have access/)?.[0], screen)
-        .toBeUndefined();
-      expect.soft(shown.match(RAW_TEXT)?.[0], screen).toBeUndefined();
-      expect.soft(await undersizedControls(page), screen).toEqual([]);
-      expect.soft(await accessibilityFaults(page), screen).toEqual([]);
+    /** The first link starts the app anew, with only what the device has kept. */
+    async function visitAll(check: (name: string) => Promise<void>) {
+      for (const [index, { screen, link }] of stops.entries()) {
+        const path = `/${tour.pathOf(link)}`;
+        await (index === 0 ? page.goto(path) : follow(page, path));
+        await check(`${screen}-${who}`);
+      }
     }
+
+    await visitAll(async (name) => {
+      await expectFinished(page, name);
+      expect.soft(await accessibilityFaults(page), name).toEqual([]);
+    });
+    await cutOffServer(page);
+    await visitAll((name) => expectFinished(page, `offline/${name}`));
   });
 }
