@@ -46,15 +46,26 @@ test('a team shares a poll with live results, and a post with a photo and commen
 
   await viewPhoto(carla, 'Ida Berg');
   await button(carla, 'Comments').click();
-  await input(carla, 'Write a comment').fill('Looks sharp');
-  // The comment reaches the server but the answer is lost, so she sends it again.
-  await carla.route(/:commit/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  const comment = input(carla, 'Write a comment');
+  async function sendAndLoseAnswer(words: string) {
+    await comment.fill(words);
+    await carla.route(/:commit/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await button(carla, 'Send').click();
+    await expect(text(carla, /^No connection\./)).toBeVisible();
+  }
+
+  await sendAndLoseAnswer('Looks sharp');
   await button(carla, 'Send').click();
-  await expect(text(carla, /^No connection\./)).toBeVisible();
-  await button(carla, 'Send').click();
-  await expect(input(carla, 'Write a comment')).toHaveValue('');
+  await expect(comment).toHaveValue('');
   await expect(text(carla, 'Looks sharp')).toHaveCount(1);
   await expect(button(ida, '1 comment')).toBeVisible();
+
+  await sendAndLoseAnswer('On the shirts?');
+  await comment.fill('On the bags?');
+  await carla.route(/:commit/, (route) => comment.fill('On the bags? Or').then(() => route.continue()), { times: 1 });
+  await button(carla, 'Send').click();
+  await expect(comment).toHaveValue('Or');
+  await expect(text(carla, 'On the bags?')).toBeVisible();
 
   await button(carla, 'Options for the post by Ida Berg').click();
   await button(carla, 'Delete post').click();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 import {
   isPollClosed,
   newOwnedId,
@@ -17,32 +17,39 @@ interface Publish {
   comment: (postId: string, text: string) => Promise<void>;
 }
 
-/** Writes to a team's feed. An id lasts until it has been stored, so trying again after a lost answer doubles nothing. */
+type Write = (authored: Omit<Post, 'text' | 'mediaKey'>) => Promise<void>;
+
+/** Writes to a team's feed. */
 export function usePublish(teamId: string): Publish {
   const { documents, media } = useServices();
   const { id: authorId } = useSignedInUser();
-  const [id, setId] = useState(() => newOwnedId(authorId));
+  const unanswered = useRef<{ id: string; content: string }>(null);
 
-  async function publish(write: (authored: Omit<Post, 'text' | 'mediaKey'>) => Promise<void>): Promise<void> {
-    await write({ id, teamId, authorId, createdAt: Date.now() });
-    setId(newOwnedId(authorId));
+  /** The same draft keeps its id, so a retry doubles nothing. An edited one must not pass for one that has arrived. */
+  async function publish(draft: unknown, write: Write): Promise<void> {
+    const content = JSON.stringify(draft);
+    if (unanswered.current?.content !== content) unanswered.current = { id: newOwnedId(authorId), content };
+
+    await write({ id: unanswered.current.id, teamId, authorId, createdAt: Date.now() });
+    unanswered.current = null;
   }
 
   return {
     post: ({ text, photo }) =>
-      publish(async (authored) => {
+      publish({ text, photo }, async (authored) => {
+        const { id } = authored;
         if (photo) await media?.put(id, photo);
         await documents.putOnce('posts', id, { ...authored, text, mediaKey: photo && id });
       }),
 
     poll: (draft) =>
-      publish(async (authored) => {
+      publish(draft, async (authored) => {
         const poll = { ...authored, ...pollFromDraft(draft) };
         if (isPollClosed(poll, authored.createdAt)) throw new Refusal('closesInPast');
-        await documents.putOnce('polls', id, poll);
+        await documents.putOnce('polls', poll.id, poll);
       }),
 
     comment: (postId, text) =>
-      publish((authored) => documents.putOnce('comments', [postId, id], { ...authored, postId, text })),
+      publish(text, (authored) => documents.putOnce('comments', [postId, authored.id], { ...authored, postId, text })),
   };
 }

@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
@@ -23,15 +23,22 @@ interface Props {
 /** The line at the foot of a screen in which a message or a comment is written. */
 export function TextComposer({ label, schema, onSend, leading, idleAction, cover }: Props): ReactNode {
   const { t } = useTranslation('chat');
-  const form = useAppForm(schema, { text: '' }, ({ text }) => onSend(text));
+  const sentText = useRef('');
+  const form = useAppForm(schema, { text: '' }, ({ text }) => {
+    sentText.current = text;
+    return onSend(text);
+  });
   const { field, fieldState, formState } = useController({ control: form.control, name: 'text' });
   useDiscardGuard(form);
 
-  const { reset } = form;
+  const { getValues, reset, setValue } = form;
   const sent = form.formState.isSubmitSuccessful;
   useLayoutEffect(() => {
-    if (sent) reset();
-  }, [sent, reset]);
+    if (!sent) return;
+    const typedSince = getValues('text').replace(sentText.current, '').trimStart();
+    reset();
+    setValue('text', typedSince, { shouldDirty: true });
+  }, [sent, getValues, reset, setValue]);
 
   const blank = field.value.trim() === '';
   const problem = formState.errors.root?.message ?? (!blank && fieldState.error?.message);
