@@ -171,6 +171,9 @@ test('a starter takes an exercise made from the search text, follows its renamin
   await input(page, 'Search exercises').fill('Net tuch');
   await button(page, 'Create “Net tuch”').click();
   await button(page, 'Save exercise').click();
+  await button(page, 'Add 1 exercise').waitFor();
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Add 1 exercise').click();
   await button(page, 'Save plan').click();
   await expect(button(page, 'Schedule')).toBeVisible();

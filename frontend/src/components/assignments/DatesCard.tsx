@@ -5,6 +5,9 @@ import { groupBy, isAhead, unique, type Day, type PlanContent, type Slot } from 
 import { formatDay } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
 import { Card, Notice, Row, Stack, Text } from '../ui';
+import { InPages } from './InPages';
+
+const WEEKS_AT_ONCE = 4;
 
 function Line({ label, text }: { label: string; text: string }): ReactNode {
   return (
@@ -42,16 +45,20 @@ export function DatesCard({ plan, slots, today }: { plan: PlanContent; slots: Sl
         </Stack>
       )}
       <Stack gap="xs">
-        {[...weeks].map(([week, ofWeek]) => (
-          <Line
-            key={week}
-            label={slots.length > 1 ? t('when.week', { week }) : t('when.due')}
-            text={joinFacts(
-              ...unique(ofWeek.map(({ dueDate }) => formatDay(dueDate))),
-              plan.lighterWeeks.includes(week) && t('when.lighter'),
-            )}
-          />
-        ))}
+        <InPages items={[...weeks]} size={WEEKS_AT_ONCE}>
+          {(shown) =>
+            shown.map(([week, ofWeek]) => (
+              <Line
+                key={week}
+                label={slots.length > 1 ? t('when.week', { week }) : t('when.due')}
+                text={joinFacts(
+                  ...unique(ofWeek.map(({ dueDate }) => formatDay(dueDate))),
+                  plan.lighterWeeks.includes(week) && t('when.lighter'),
+                )}
+              />
+            ))
+          }
+        </InPages>
       </Stack>
       {past > 0 && <Notice tone="caution" text={t('when.past', { count: past })} />}
     </Card>

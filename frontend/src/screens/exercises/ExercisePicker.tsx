@@ -5,6 +5,7 @@ import { ExerciseFilters } from '../../components/exercises/ExerciseFilters';
 import { ExerciseList } from '../../components/exercises/ExerciseList';
 import { Button, CheckRow, ListRow, Notice, Sheet } from '../../components/ui';
 import { useExerciseSearch, useRememberExercises } from '../../hooks/exercises/useExerciseSearch';
+import { useAskToDiscard } from '../../hooks/useAskToDiscard';
 import { joinFacts } from '../../utils/text';
 import { ExerciseSheet } from './ExerciseSheet';
 
@@ -21,6 +22,7 @@ export function ExercisePicker({ multiple, room = Infinity, onPick, onClose }: P
   const { t } = useTranslation('exercises');
   const { filter, setFilter, groups, newName } = useExerciseSearch();
   const remember = useRememberExercises();
+  const askToDiscard = useAskToDiscard();
   const [ticked, setTicked] = useState<LibraryExercise[]>([]);
   const [creating, setCreating] = useState(false);
   const count = ticked.length;
@@ -72,7 +74,12 @@ export function ExercisePicker({ multiple, room = Infinity, onPick, onClose }: P
   );
 
   return (
-    <Sheet tall title={t(multiple ? 'picker.several' : 'picker.one')} onClose={onClose} footer={footer}>
+    <Sheet
+      tall
+      title={t(multiple ? 'picker.several' : 'picker.one')}
+      onClose={() => askToDiscard(count > 0, onClose)}
+      footer={footer}
+    >
       <ExerciseFilters value={filter} onChange={setFilter} />
       <ExerciseList
         groups={groups}
