@@ -1,6 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createContext } from 'react';
-import { AppState } from 'react-native';
 import type { Services } from '../services/createServices';
 import { watchNetwork } from '../services/network';
 import { mirrorOf, openReadCache } from '../services/readCache';
@@ -8,6 +7,7 @@ import { createSync, type Sync } from '../services/sync/createSync';
 import { retrying } from '../services/sync/retrying';
 import { openStores, type Stores } from '../store';
 import { accountStorage } from '../store/scopedStorage';
+import { isAppInFront, watchAppState } from '../utils/appState';
 import { useRequired } from './required';
 
 /** One account's presence on this device: its stores, its read cache, and the sync between them and the server. */
@@ -58,12 +58,11 @@ export async function openWorkspace(services: Services, userId: string): Promise
   const settingClock = retrying(sync.setClock, report);
   settingClock.trigger();
 
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && syncing.trigger());
   const stops = [
     cache.stop,
     syncing.stop,
     settingClock.stop,
-    (): void => foreground.remove(),
+    watchAppState(() => isAppInFront() && syncing.trigger()),
     outbox.subscribe(syncing.trigger),
     ...watchConnection(services, userId, (online) => {
       status.setState({ online });

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { localDay, SECOND_MS, type Day } from '@fifthset/domain';
+import { watchAppState } from '../utils/appState';
 
 function useClock<T>(read: () => T, everyMs: number): T {
   const [value, setValue] = useState(read);
@@ -9,10 +9,10 @@ function useClock<T>(read: () => T, everyMs: number): T {
     const refresh = (): void => setValue(read);
     const timer = setInterval(refresh, everyMs);
     // Timers stand still in the background.
-    const foreground = AppState.addEventListener('change', refresh);
+    const stopWatching = watchAppState(refresh);
     return () => {
       clearInterval(timer);
-      foreground.remove();
+      stopWatching();
     };
   }, [read, everyMs]);
 

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
 import { isRefusal } from '@fifthset/domain';
 import { useFeedback } from '../../context/feedback';
 import { useServices } from '../../context/services';
 import { useSignedInUser } from '../../context/user';
+import { isAppInFront, watchAppState } from '../../utils/appState';
 import { deviceTimeZone } from '../../utils/dates';
 import { describeError } from '../../utils/errors';
 import { useIsOnline } from '../useIsOnline';
@@ -30,7 +30,6 @@ export function useDeviceTimeZone(): void {
   useEffect(() => {
     if (!online) return undefined;
     follow();
-    const foreground = AppState.addEventListener('change', (state) => state === 'active' && follow());
-    return () => foreground.remove();
+    return watchAppState(() => isAppInFront() && follow());
   }, [online]);
 }

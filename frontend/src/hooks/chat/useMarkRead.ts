@@ -1,18 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 import { isRefusal, type Conversation } from '@fifthset/domain';
 import { useFeedback } from '../../context/feedback';
 import { useServices } from '../../context/services';
 import { useSignedInUser } from '../../context/user';
+import { isAppInFront, watchAppState } from '../../utils/appState';
 import { describeError } from '../../utils/errors';
 import { useDocument } from '../useDocuments';
 import { useIsOnline } from '../useIsOnline';
-
-function onAppStateChange(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 /** Keeps a conversation read for as long as it is the screen in front of the user. */
 export function useMarkRead({ id, recent }: Conversation): void {
@@ -21,7 +16,7 @@ export function useMarkRead({ id, recent }: Conversation): void {
   const { id: userId } = useSignedInUser();
   const focused = useIsFocused();
   const online = useIsOnline();
-  const inFront = useSyncExternalStore(onAppStateChange, () => AppState.currentState === 'active');
+  const inFront = useSyncExternalStore(watchAppState, isAppInFront);
 
   const { data: mark } = useDocument('reads', [userId, id]);
   const readUpTo = recent.find(({ senderId }) => senderId !== userId)?.sentAt ?? 0;

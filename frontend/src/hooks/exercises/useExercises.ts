@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import {
-  compareNames,
   BUILT_IN_EXERCISES,
+  compareNames,
   newOwnedId,
   type Exercise,
   type ExerciseDetails,

@@ -6,13 +6,9 @@ import type { DeviceStatus } from '../../store';
 
 export function useSyncStatus(): DeviceStatus & { entries: readonly OutboxEntry[] } {
   const { outbox, status } = useWorkspace().stores;
-  return {
-    ...useStore(
-      status,
-      useShallow((state) => state),
-    ),
-    ...useStore(outbox),
-  };
+  // Every save reports its result, and most reports change nothing.
+  const whenChanged = useShallow((state: DeviceStatus) => state);
+  return { ...useStore(status, whenChanged), ...useStore(outbox) };
 }
 
 /** Whether the server has this device's latest version of one record. */

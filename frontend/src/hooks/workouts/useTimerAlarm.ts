@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { SECOND_MS, settleTimer } from '@fifthset/domain';
+import { watchAppState } from '../../utils/appState';
 import { haptics } from '../../utils/haptics';
 import { useBeep } from '../useBeep';
 import type { LogEditor } from './logEditor';
@@ -27,10 +27,10 @@ export function useTimerAlarm({ store, change }: LogEditor): void {
 
     check();
     const checking = setInterval(check, CHECK_EVERY_MS);
-    const foreground = AppState.addEventListener('change', check);
+    const stopWatching = watchAppState(check);
     return () => {
       clearInterval(checking);
-      foreground.remove();
+      stopWatching();
     };
   }, [store, change, beep]);
 }

@@ -4,7 +4,8 @@ import { addDays, dayRange, daysBetween, mondayOf, type Team } from '@fifthset/d
 import { CompletionCard } from '../../components/assignments/CompletionCard';
 import { Grid } from '../../components/assignments/Grid';
 import { ReviewHeadings, ReviewRow, useReviewColumns } from '../../components/assignments/ReviewRows';
-import { Chips, EmptyState, IconButton, Pager, QueryView, Screen } from '../../components/ui';
+import { TeamChips } from '../../components/teams/TeamChips';
+import { EmptyState, IconButton, Pager, QueryView, Screen } from '../../components/ui';
 import { useAccess } from '../../context/user';
 import { completionAcross } from '../../hooks/assignments/athleteWork';
 import { useReview } from '../../hooks/assignments/useReview';
@@ -68,16 +69,9 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
   const { t } = useTranslation('assignments');
   const teams = useTeams(useAccess().coachTeamIds);
   const team = teams.data?.find(({ id }) => id === route.params?.teamId) ?? teams.data?.[0];
-  const options = teams.data?.map(({ id, name }) => ({ value: id, label: name })) ?? [];
 
-  const teamChips = options.length > 1 && (
-    <Chips
-      filter
-      label={t('team')}
-      options={options}
-      value={team?.id}
-      onChange={(teamId) => navigation.setParams({ teamId })}
-    />
+  const teamChips = (
+    <TeamChips teams={teams.data} value={team?.id} onChange={(teamId) => navigation.setParams({ teamId })} />
   );
   const toMaxes = team && (
     <IconButton
@@ -89,7 +83,13 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
   const toTeams = { label: t('review.toTeams'), onPress: () => navigation.popTo('Tabs', { screen: 'Teams' }) };
 
   return (
-    <Screen title={t('review.title')} subtitle={!teamChips && team?.name} actions={toMaxes} scroll={!team} wide>
+    <Screen
+      title={t('review.title')}
+      subtitle={teams.data?.length === 1 && team?.name}
+      actions={toMaxes}
+      scroll={!team}
+      wide
+    >
       <QueryView query={teams}>
         {() =>
           team ? (

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips, IconButton, PendingScreen, Screen } from '../../components/ui';
+import { TeamChips } from '../../components/teams/TeamChips';
+import { IconButton, PendingScreen, Screen } from '../../components/ui';
 import { useAccess } from '../../context/user';
 import { useTeams } from '../../hooks/teams/useTeams';
 import type { Lift, MaxEntry } from '../../types/assignments';
@@ -21,9 +22,8 @@ export function WorkingMaxesScreen({ route }: ScreenProps<'WorkingMaxes'>): Reac
   if (!teams) return <PendingScreen title={t('maxes.title')} query={coached} />;
 
   const team = teamId === null ? undefined : (teams.find(({ id }) => id === teamId) ?? teams[0]);
-  const options = [...teams.map(({ id, name }) => ({ value: id, label: name })), { value: null, label: t('myself') }];
-  const chips = teams.length > 0 && (
-    <Chips filter label={t('team')} options={options} value={team?.id ?? null} onChange={setTeamId} />
+  const chips = (
+    <TeamChips teams={teams} other={t('myself')} value={team?.id} onChange={(id) => setTeamId(id ?? null)} />
   );
   const list = { added, chips, onEdit: setEditing };
 

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { periodStart, tallyAttendance, type Day } from '@fifthset/domain';
 import { TallyCard } from '../../components/events/TallyCard';
-import { Chips, DateInput, QueryList, Row, Screen, Text } from '../../components/ui';
+import { TeamChips } from '../../components/teams/TeamChips';
+import { DateInput, QueryList, Row, Screen, Text } from '../../components/ui';
 import { useAccess } from '../../context/user';
 import { useAttendanceSheets } from '../../hooks/events/useAttendanceSheets';
 import { useTeamAthletes } from '../../hooks/events/useRoster';
@@ -37,15 +38,7 @@ export function AttendanceStatsScreen({ navigation, route: { params } }: ScreenP
         query={mapLoadable(found, () => athletes)}
         header={
           <>
-            {teams.data && teams.data.length > 1 && (
-              <Chips
-                filter
-                label={t('stats.team')}
-                options={teams.data.map(({ id, name }) => ({ value: id, label: name }))}
-                value={team?.id}
-                onChange={(teamId) => navigation.setParams({ teamId })}
-              />
-            )}
+            <TeamChips teams={teams.data} value={team?.id} onChange={(teamId) => navigation.setParams({ teamId })} />
             <Row top>
               <DateInput label={t('stats.from')} value={from} onChange={setFrom} max={today} grow />
               <DateInput

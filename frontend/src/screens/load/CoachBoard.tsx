@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { searchBoard } from '@fifthset/domain';
 import { AthleteLoadRow } from '../../components/load/AthleteLoadRow';
 import { BandCounts } from '../../components/load/BandCounts';
-import { Button, Chips, IconButton, QueryList, Screen, SearchInput, type EmptyStateProps } from '../../components/ui';
+import { TeamChips } from '../../components/teams/TeamChips';
+import { Button, IconButton, QueryList, Screen, SearchInput, type EmptyStateProps } from '../../components/ui';
 import { useAccess } from '../../context/user';
 import { useCoachBoard } from '../../hooks/load/useCoachBoard';
 import { mapLoadable } from '../../hooks/loadables';
@@ -60,18 +61,7 @@ export function CoachBoard(): ReactNode {
         empty={empty}
         header={
           <>
-            {teams.length > 1 && (
-              <Chips
-                filter
-                label={t('board.team')}
-                options={[
-                  { value: undefined, label: t('board.allTeams') },
-                  ...teams.map(({ id, name }) => ({ value: id, label: name })),
-                ]}
-                value={teamId}
-                onChange={setChosenTeamId}
-              />
-            )}
+            <TeamChips teams={teams} other={t('board.allTeams')} value={teamId} onChange={setChosenTeamId} />
             {squad.data && <StaleNotice />}
             <MissingAttendanceNotice teamId={teamId} />
             {!!squad.data?.length && <BandCounts rows={squad.data} />}
