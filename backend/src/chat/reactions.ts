@@ -1,24 +1,17 @@
-import type { Access } from '@fifthset/domain';
+import { addedOrRemoved } from '@fifthset/domain';
 import type { Change, Context, Reaction } from '../server/area';
 import { knowing, refreshConversations, refreshRecent } from './conversations';
 
-type IdList = keyof Pick<Access, 'teamIds' | 'coachIds' | 'guardianIds'>;
-
-function addedOrRemoved({ before, after }: Change<'access'>, list: IdList): string[] {
-  const [was, is] = [before?.[list] ?? [], after?.[list] ?? []];
-  return [...was, ...is].filter((id) => was.includes(id) !== is.includes(id));
-}
-
 /** Every way into or out of a team or a guardianship ends in `access`, so this one reaction covers them all. */
-export const followAccess: Reaction<'access'> = async (change, context) => {
-  const teamIds = addedOrRemoved(change, 'teamIds');
-  const everywhere = addedOrRemoved(change, 'guardianIds').length > 0;
-  if (!everywhere && teamIds.length === 0 && addedOrRemoved(change, 'coachIds').length === 0) return;
+export const followAccess: Reaction<'access'> = async ({ id: userId, before, after }, context) => {
+  const teamIds = addedOrRemoved(before?.teamIds, after?.teamIds);
+  const everywhere = addedOrRemoved(before?.guardianIds, after?.guardianIds).length > 0;
+  if (!everywhere && teamIds.length === 0 && addedOrRemoved(before?.coachIds, after?.coachIds).length === 0) return;
 
-  const known = await context.db.pick('conversations', ['teamId'], knowing(change.id));
+  const known = await context.db.pick('conversations', ['teamId'], knowing(userId));
   const affected = known.filter(({ teamId }) => everywhere || teamId === null || teamIds.includes(teamId));
   // A team's conversation may not know a newcomer yet.
-  const teams = everywhere ? [...teamIds, ...(change.after?.teamIds ?? [])] : teamIds;
+  const teams = everywhere ? [...teamIds, ...(after?.teamIds ?? [])] : teamIds;
   await refreshConversations([...affected, ...teams.map((id) => ({ id }))], context);
 };
 

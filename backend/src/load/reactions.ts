@@ -1,4 +1,4 @@
-import { unique } from '@fifthset/domain';
+import { addedOrRemoved, unique } from '@fifthset/domain';
 import type { Change, Reaction } from '../server/area';
 import { recomputeLoad } from './recompute';
 
@@ -32,8 +32,7 @@ export const followProfile: Reaction<'users'> = async ({ id, before, after }, co
 
 /** A former coach loses the notices about an athlete, and a new one is told of an episode that is under way. */
 export const followCoaches: Reaction<'access'> = async ({ id: athleteId, before, after }, context) => {
-  const [had, has] = [before?.coachIds ?? [], after?.coachIds ?? []];
-  const changed = [...had, ...has].filter((coachId) => had.includes(coachId) !== has.includes(coachId));
+  const changed = addedOrRemoved(before?.coachIds, after?.coachIds);
   if (changed.length === 0) return;
 
   const { db } = context;

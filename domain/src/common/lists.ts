@@ -27,3 +27,8 @@ export function chunks<T>(values: readonly T[], size: number): T[][] {
     values.slice(index * size, (index + 1) * size),
   );
 }
+
+/** The values that are in only one of the two lists. */
+export function addedOrRemoved<T>(before: readonly T[] = [], after: readonly T[] = []): T[] {
+  return [...before, ...after].filter((value) => before.includes(value) !== after.includes(value));
+}
