@@ -7,6 +7,7 @@ import { createSync, type Sync } from '../services/sync/createSync';
 import { retrying } from '../services/sync/retrying';
 import { openStores, type Stores } from '../store';
 import { accountStorage } from '../store/scopedStorage';
+import { afterPaint } from '../utils/afterPaint';
 import { isAppInFront, watchAppState } from '../utils/appState';
 import { useRequired } from './required';
 
@@ -47,7 +48,7 @@ function watchConnection({ documents }: Services, userId: string, onChange: (onl
 
 export async function openWorkspace(services: Services, userId: string): Promise<Workspace> {
   const storage = accountStorage(services.storage, userId);
-  const stores = await openStores(storage);
+  const stores = await openStores(storage, afterPaint);
   const { outbox, status } = stores;
   const { queryClient, ...cache } = await openReadCache(storage, (storageError) => status.setState({ storageError }));
 

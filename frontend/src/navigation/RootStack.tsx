@@ -9,6 +9,7 @@ import { useDeviceRegistration } from '../hooks/account/useDeviceRegistration';
 import { useDeviceTimeZone } from '../hooks/account/useDeviceTimeZone';
 import { useOpenDatabase } from '../hooks/account/useOpenDatabase';
 import type { Routes } from '../types/routes';
+import { afterPaint } from '../utils/afterPaint';
 import { deferredScreen, useDeferredScreens } from './deferredScreens';
 import { MainTabs } from './MainTabs';
 import { STACK_PATHS, TAB_PATHS } from './paths';
@@ -65,7 +66,7 @@ export function RootStack(): ReactNode {
       linking={linking}
       initialState={initialState}
       documentTitle={{ formatter: () => t('appName') }}
-      onReady={() => requestAnimationFrame(() => setTimeout(() => setPainted(true)))}
+      onReady={() => afterPaint(() => setPainted(true))}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guarded}>
         <Stack.Screen name="Tabs" component={MainTabs} />

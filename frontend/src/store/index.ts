@@ -4,7 +4,7 @@ import type { DeviceStorage } from '../types/storage';
 import { createJustSynced, type JustSynced } from './justSynced';
 import { liveWorkout } from './liveWorkout';
 import { openOutbox } from './outbox';
-import { openPersistedStore, type StoreDefinition } from './persistedStore';
+import { openPersistedStore, type Saving, type StoreDefinition } from './persistedStore';
 import { planDrafts } from './planDrafts';
 import { recentExercises } from './recentExercises';
 import { tabataRun } from './tabataRun';
@@ -29,14 +29,18 @@ export interface Stores extends PersistedStores {
 }
 
 /** Everything that one account keeps on this device. */
-export async function openStores(storage: DeviceStorage): Promise<Stores> {
+export async function openStores(
+  storage: DeviceStorage,
+  schedule: Saving['schedule'] = (save) => save(),
+): Promise<Stores> {
   const status = createStore<DeviceStatus>(() => ({ online: true, storageError: null, syncError: null }));
   const onSave = (storageError: Error | null): void => status.setState({ storageError });
 
   const [outbox, ...persisted] = await Promise.all([
     openOutbox(storage),
     ...Object.entries<StoreDefinition<unknown>>(definitions).map(
-      async ([name, definition]) => [name, await openPersistedStore(storage, definition, onSave)] as const,
+      async ([name, definition]) =>
+        [name, await openPersistedStore(storage, definition, { schedule, onSave })] as const,
     ),
   ]);
   return { ...(Object.fromEntries(persisted) as PersistedStores), outbox, justSynced: createJustSynced(), status };

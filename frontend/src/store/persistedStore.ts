@@ -7,6 +7,12 @@ export interface StoreDefinition<State> extends Format<State> {
   initial: State;
 }
 
+export interface Saving {
+  /** Runs a save, now or in a moment. */
+  schedule: (save: () => void) => void;
+  onSave: (error: Error | null) => void;
+}
+
 /**
  * A store that outlives the app. Its schema must accept every state it is ever given, after a trip through JSON.
  *
@@ -15,13 +21,14 @@ export interface StoreDefinition<State> extends Format<State> {
 export async function openPersistedStore<State>(
   storage: DeviceStorage,
   definition: StoreDefinition<State>,
-  onSave: (error: Error | null) => void,
+  { schedule, onSave }: Saving,
 ): Promise<StoreApi<State>> {
   const stored = await storage.getItem(definition.key);
   const store = createStore<State>(() => (stored === null ? definition.initial : decode(definition, stored)));
 
-  store.subscribe((state) => {
-    storage.setItem(definition.key, encode(definition, state)).then(() => onSave(null), onSave);
-  });
+  function save(): void {
+    storage.setItem(definition.key, encode(definition, store.getState())).then(() => onSave(null), onSave);
+  }
+  store.subscribe(() => schedule(save));
   return store;
 }

@@ -1,6 +1,6 @@
 import type { CSSProperties, PropsWithChildren, ReactNode } from 'react';
 
-const FILL: CSSProperties = { position: 'absolute', inset: 0, display: 'flex', contain: 'strict' };
+const FILL: CSSProperties = { position: 'absolute', inset: 0, display: 'flex' };
 
 /**
  * Fills its parent with one field. At each keystroke a browser lays out every field in the same flow, and its autofill

@@ -9,6 +9,7 @@ import { spacing } from '../../constants/theme';
 import { listLines, type ListLine } from '../../hooks/workouts/listLines';
 import type { LogEditor } from '../../hooks/workouts/logEditor';
 import { useStartingPoint } from '../../hooks/workouts/useStartingPoint';
+import { afterPaint } from '../../utils/afterPaint';
 import { EditorSheets } from './EditorSheets';
 import { ExerciseLine } from './ExerciseLine';
 
@@ -34,7 +35,7 @@ export function ExerciseList({ editor, header, footer }: Props): ReactNode {
     () =>
       store.subscribe(({ log }, before) => {
         // After the tick is on screen, since measuring any sooner would lay the list out twice.
-        if (currentRow(log)?.row.id !== currentRow(before.log)?.row.id) requestAnimationFrame(() => setTimeout(follow));
+        if (currentRow(log)?.row.id !== currentRow(before.log)?.row.id) afterPaint(follow);
       }),
     [store, follow],
   );
