@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createTeam } from '../emulator/club';
 import { expect, test } from './fixtures';
-import { button, figure, input, tab, text } from './steps';
+import { button, cutOffServer, figure, input, tab, text } from './steps';
 
 // A zone in which it is about noon, so that no test meets midnight.
 const hoursPastNoon = new Date().getUTCHours() - 12;
@@ -69,4 +69,9 @@ test('check 12: a check-in and pain logged in airplane mode reach the coach', as
   await button(coachPage, /Pain report/).click();
   await expect(text(coachPage, 'On landing')).toBeVisible();
   await expect(button(coachPage, /On landing/)).toHaveCount(0);
+
+  await cutOffServer(coachPage);
+  await coachPage.reload();
+  await expect(text(coachPage, 'No connection')).toBeVisible();
+  await expect(coachPage.getByRole('img', { name: /Body map/ })).toHaveCount(0);
 });

@@ -86,7 +86,8 @@ export function PainReportScreen({ route }: ScreenProps<'PainReport'>): ReactNod
     >
       <QueryList
         query={history}
-        header={header}
+        // To a coach, a map that has not loaded would look like an athlete with no pain.
+        header={(isOwn || history.data) && header}
         empty={{ icon: 'bandage-outline', title: t('pain.none'), text: t(isOwn ? 'pain.noneOwn' : 'pain.noneOther') }}
         renderItem={(entry) => (
           <PainEntryCard entry={entry} today={today} onPress={isOwn ? () => setSubject(entry) : undefined} />
