@@ -17,19 +17,20 @@ interface ChipProps {
   label: string;
   chosen: boolean;
   compact?: boolean;
+  inStrip?: boolean;
   onPress: () => void;
 }
 
-function Chip({ role, label, chosen, compact, onPress }: ChipProps): ReactNode {
+function Chip({ role, label, chosen, compact, inStrip, onPress }: ChipProps): ReactNode {
   return (
     <Touchable
       role={role}
       aria-checked={chosen}
       haptic="selection"
       onPress={onPress}
-      style={[styles.chip, compact && styles.compact, chosen && styles.chosen]}
+      style={[styles.chip, compact && styles.compact, inStrip && styles.inStrip, chosen && styles.chosen]}
     >
-      <Text variant="smallStrong" ink={chosen ? 'onFill' : 'main'}>
+      <Text variant="smallStrong" ink={chosen ? 'onFill' : 'main'} numberOfLines={inStrip ? 2 : undefined}>
         {label}
       </Text>
     </Touchable>
@@ -56,6 +57,7 @@ export function Chips<Value>({
         <Chip
           key={String(option.value)}
           role="radio"
+          inStrip={filter}
           label={option.label}
           chosen={option.value === value}
           onPress={() => onChange(option.value)}
@@ -116,5 +118,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   compact: { paddingHorizontal: spacing.xs },
+  // Leaves room to see that there is a next one.
+  inStrip: { maxWidth: 220 },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accent },
 });

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { Button, type ButtonProps } from './Button';
 import { Row, Stack } from './Stack';
@@ -13,11 +13,15 @@ interface Props extends PropsWithChildren {
 export function Section({ title, action, children }: Props): ReactNode {
   return (
     <Stack gap="sm" style={styles.section}>
-      <Row style={action && styles.withAction}>
+      <Row>
         <Text role="heading" aria-level={2} variant="label" ink="secondary" grow>
           {title}
         </Text>
-        {action && <Button {...action} variant="quiet" size="small" />}
+        {action && (
+          <View style={styles.action}>
+            <Button {...action} variant="quiet" size="small" />
+          </View>
+        )}
       </Row>
       {children}
     </Stack>
@@ -27,5 +31,5 @@ export function Section({ title, action, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   section: { marginTop: spacing.xs },
   // The action keeps its full touch height without pushing the title away from its content.
-  withAction: { marginTop: -spacing.md, marginBottom: -spacing.sm },
+  action: { marginVertical: -spacing.sm },
 });
