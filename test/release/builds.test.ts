@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { bundleFunctions } from '@fifthset/backend/scripts/bundleFunctions';
 import { EXPO_ENV, ROOT, run } from '../emulator/processes';
@@ -32,6 +33,16 @@ describe('the production app', () => {
     expect(sources).toContain('/frontend/App.tsx');
     expect(sources.filter((source) => /^\/(dev|test|backend)\//.test(source))).toEqual([]);
     expect(files.filter((file) => DEV_ONLY.test(read(file)))).toEqual([]);
+  });
+
+  test('starts on the web with at most 770 kB of JavaScript, and without Firestore', () => {
+    const read = (file: string) => readFileSync(join(folder, file), 'utf8');
+    const scripts = [...read('index.html').matchAll(/<script src="([^"]+)"/g)].map(([, file]) => read(file)).join('');
+
+    expect(gzipSync(scripts).length).toBeLessThanOrEqual(770_000);
+    expect(['identitytoolkit', 'firestore'].filter((api) => scripts.includes(`${api}.googleapis.com`))).toEqual([
+      'identitytoolkit',
+    ]);
   });
 });
 

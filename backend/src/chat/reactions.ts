@@ -1,5 +1,5 @@
 import { addedOrRemoved } from '@fifthset/domain';
-import type { Change, Context, Reaction } from '../server/area';
+import type { Context, Reaction } from '../server/area';
 import { knowing, refreshConversations, refreshRecent } from './conversations';
 
 /** Every way into or out of a team or a guardianship ends in `access`, so this one reaction covers them all. */

@@ -1,5 +1,5 @@
-import type { GuardianLink } from '../guardians/records';
 import { compareNames } from '../common';
+import type { GuardianLink } from '../guardians/records';
 import type { Membership } from '../teams';
 
 export interface Contact {
