@@ -4,12 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PollResults } from '@fifthset/domain';
 import { colors, corners, sizes, spacing, tones } from '../../constants/theme';
 import { formatShare } from '../../utils/numbers';
-import { Icon, Row, Text, Touchable } from '../ui';
-
-const MARKS = {
-  radio: { on: 'radio-button-on', off: 'radio-button-off' },
-  checkbox: { on: 'checkbox', off: 'square-outline' },
-} as const;
+import { ChoiceMark, Icon, Row, Text, Touchable } from '../ui';
 
 interface Props {
   result: PollResults['options'][number];
@@ -31,7 +26,7 @@ export function PollOption({ result: { label, votes, share }, multi, chosen, onP
     <>
       <View style={[styles.bar, { width: `${share * 100}%` }]} />
       <Row style={styles.content}>
-        {onPress && <Icon name={MARKS[role][chosen ? 'on' : 'off']} ink={chosen ? 'brand' : 'secondary'} />}
+        {onPress && <ChoiceMark role={role} chosen={chosen} />}
         <Text grow>{label}</Text>
         {!onPress && chosen && <Icon name="checkmark" ink="brand" />}
         <Text variant="smallStrong">{t('poll.tally', { votes, share: formatShare(share) })}</Text>

@@ -19,6 +19,21 @@ export function IconTile({ name, tone = 'accent' }: { name: IconName; tone?: Ton
   );
 }
 
+const MARKS = {
+  radio: { on: 'radio-button-on', off: 'radio-button-off' },
+  checkbox: { on: 'checkbox', off: 'square-outline' },
+} as const;
+
+interface ChoiceProps {
+  role: keyof typeof MARKS;
+  chosen: boolean;
+  size?: number;
+}
+
+export function ChoiceMark({ role, chosen, size }: ChoiceProps): ReactNode {
+  return <Icon name={MARKS[role][chosen ? 'on' : 'off']} size={size} ink={chosen ? 'brand' : 'secondary'} />;
+}
+
 const styles = StyleSheet.create({
   tile: { width: 40, height: 40, borderRadius: corners.control, alignItems: 'center', justifyContent: 'center' },
 });

@@ -2,7 +2,7 @@ import { Children, isValidElement, type PropsWithChildren, type ReactNode } from
 import { StyleSheet, View } from 'react-native';
 import { colors, corners, sizes, spacing } from '../../constants/theme';
 import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
+import { ChoiceMark, Icon, type IconName } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -68,21 +68,13 @@ interface ToggleProps extends Content {
   disabled?: boolean;
 }
 
-/** One of several that can be ticked, or with `radio`, one of several that exclude each other. */
-export function CheckRow({
-  value,
-  onChange,
-  disabled,
-  radio,
-  ...content
-}: ToggleProps & { radio?: boolean }): ReactNode {
-  const [on, off] = radio
-    ? (['radio-button-on', 'radio-button-off'] as const)
-    : (['checkbox', 'square-outline'] as const);
+/** The whole row is the control, so it is as easy to hit as any other row. */
+function ToggleRow(props: ToggleProps & PropsWithChildren<{ role: 'checkbox' | 'radio' | 'switch' }>): ReactNode {
+  const { role, value, onChange, disabled, children, ...content } = props;
 
   return (
     <Touchable
-      role={radio ? 'radio' : 'checkbox'}
+      role={role}
       aria-checked={value}
       disabled={disabled}
       haptic="selection"
@@ -90,27 +82,29 @@ export function CheckRow({
       style={styles.row}
     >
       <RowContent {...content} />
-      <Icon name={value ? on : off} size={24} ink={value ? 'brand' : 'secondary'} />
+      {children}
     </Touchable>
   );
 }
 
-/** The whole row is the switch, so it is as easy to hit as any other row. */
-export function SwitchRow({ value, onChange, disabled, ...content }: ToggleProps): ReactNode {
+/** One of several that can be ticked, or with `radio`, one of several that exclude each other. */
+export function CheckRow({ radio, ...props }: ToggleProps & { radio?: boolean }): ReactNode {
+  const role = radio ? 'radio' : 'checkbox';
+
   return (
-    <Touchable
-      role="switch"
-      aria-checked={value}
-      disabled={disabled}
-      haptic="selection"
-      onPress={() => onChange(!value)}
-      style={styles.row}
-    >
-      <RowContent {...content} />
-      <View style={[styles.track, value && styles.trackOn]}>
+    <ToggleRow role={role} {...props}>
+      <ChoiceMark role={role} chosen={props.value} size={24} />
+    </ToggleRow>
+  );
+}
+
+export function SwitchRow(props: ToggleProps): ReactNode {
+  return (
+    <ToggleRow role="switch" {...props}>
+      <View style={[styles.track, props.value && styles.trackOn]}>
         <View style={styles.thumb} />
       </View>
-    </Touchable>
+    </ToggleRow>
   );
 }
 

@@ -3,6 +3,7 @@ import { createContext, use, useMemo, type PropsWithChildren, type ReactNode } f
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing, type Space } from '../../constants/theme';
+import { IconButton } from './IconButton';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 const ContentStyle = createContext<StyleProp<ViewStyle>>(null);
@@ -28,12 +29,12 @@ interface Props extends PropsWithChildren, Partial<Omit<ScreenHeaderProps, 'onBa
   wide?: boolean;
   /** Pinned under the content and above the keyboard. */
   footer?: ReactNode;
-  /** Floats at the bottom right; the content can scroll clear of it. */
-  floating?: ReactNode;
+  /** A plus button that floats at the bottom right. The content can scroll clear of it. */
+  add?: { label: string; onPress: () => void } | false;
 }
 
 /** The frame of every screen: safe areas, keyboard, header, and a column that stays readable on a wide display. */
-export function Screen({ title, scroll = true, wide, footer, floating, children, ...header }: Props): ReactNode {
+export function Screen({ title, scroll = true, wide, footer, add, children, ...header }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
   const navigator = navigation?.getState().type;
@@ -41,7 +42,7 @@ export function Screen({ title, scroll = true, wide, footer, floating, children,
   const maxWidth = wide ? sizes.wideColumn : sizes.column;
   const homeBar = navigator === 'tab' ? 0 : insets.bottom;
   const clearance = spacing.lg + (footer ? 0 : homeBar);
-  const paddingBottom = clearance + (floating ? sizes.large + spacing.lg : spacing.sm);
+  const paddingBottom = clearance + (add ? sizes.large + spacing.lg : spacing.sm);
   const content = useMemo(
     () => [styles.column, styles.content, { maxWidth, paddingBottom }],
     [maxWidth, paddingBottom],
@@ -62,7 +63,11 @@ export function Screen({ title, scroll = true, wide, footer, floating, children,
         <ContentStyle value={content}>
           {scroll ? <ScrollingContent>{children}</ScrollingContent> : children}
         </ContentStyle>
-        {floating && <View style={[styles.column, styles.floating, { maxWidth, bottom: clearance }]}>{floating}</View>}
+        {add && (
+          <View style={[styles.column, styles.floating, { maxWidth, bottom: clearance }]}>
+            <IconButton variant="floating" icon="add" {...add} />
+          </View>
+        )}
       </View>
       {footer && (
         <View style={[styles.footer, { paddingBottom: spacing.md + homeBar }]}>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TeamChips } from '../../components/teams/TeamChips';
-import { IconButton, PendingScreen, Screen } from '../../components/ui';
+import { PendingScreen, Screen } from '../../components/ui';
 import { useAccess } from '../../context/user';
 import { useTeams } from '../../hooks/teams/useTeams';
 import type { Lift, MaxEntry } from '../../types/assignments';
@@ -32,7 +32,7 @@ export function WorkingMaxesScreen({ route }: ScreenProps<'WorkingMaxes'>): Reac
       title={t('maxes.title')}
       scroll={false}
       wide={!!team}
-      floating={<IconButton variant="floating" icon="add" label={t('maxes.add')} onPress={() => setPicking(true)} />}
+      add={{ label: t('maxes.add'), onPress: () => setPicking(true) }}
     >
       {team ? <TeamMaxes key={`${team.id} ${added.length}`} team={team} {...list} /> : <OwnMaxes {...list} />}
       {picking && (

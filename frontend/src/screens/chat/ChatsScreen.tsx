@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, QueryList, Screen } from '../../components/ui';
+import { QueryList, Screen } from '../../components/ui';
 import { useConversations } from '../../hooks/chat/useConversations';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ConnectionBanner } from './ConnectionBanner';
@@ -15,14 +15,7 @@ export function ChatsScreen(): ReactNode {
     <Screen
       title={t('list.title')}
       scroll={false}
-      floating={
-        <IconButton
-          variant="floating"
-          icon="add"
-          label={t('new.title')}
-          onPress={() => navigation.navigate('NewChat')}
-        />
-      }
+      add={{ label: t('new.title'), onPress: () => navigation.navigate('NewChat') }}
     >
       {conversations.data && <ConnectionBanner />}
       <QueryList

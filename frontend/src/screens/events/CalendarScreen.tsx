@@ -36,16 +36,7 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactNo
           )}
         </>
       }
-      floating={
-        coaches && (
-          <IconButton
-            variant="floating"
-            icon="add"
-            label={t('form.new')}
-            onPress={() => navigation.navigate('EventForm', { date: selected })}
-          />
-        )
-      }
+      add={coaches && { label: t('form.new'), onPress: () => navigation.navigate('EventForm', { date: selected }) }}
     >
       <Stack gap="sm">
         <Segmented

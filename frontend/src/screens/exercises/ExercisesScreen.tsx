@@ -67,11 +67,7 @@ export function ExercisesScreen({ navigation }: ScreenProps<'Exercises'>): React
   }
 
   return (
-    <Screen
-      title={t('title')}
-      scroll={false}
-      floating={<IconButton variant="floating" icon="add" label={t('form.new')} onPress={create} />}
-    >
+    <Screen title={t('title')} scroll={false} add={{ label: t('form.new'), onPress: create }}>
       <FullScreenList
         header={
           <Stack gap="sm">

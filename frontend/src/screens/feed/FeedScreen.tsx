@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isMemberOf, type Poll, type Post } from '@fifthset/domain';
-import { IconButton, MenuSheet, Notice, QueryList, Screen } from '../../components/ui';
+import { MenuSheet, Notice, QueryList, Screen } from '../../components/ui';
 import { useAccess } from '../../context/user';
 import { useFeed } from '../../hooks/feed/useFeed';
 import { useTeamConversation } from '../../hooks/feed/useTeamConversation';
@@ -38,9 +38,7 @@ export function FeedScreen({ navigation, route }: ScreenProps<'Feed'>): ReactNod
       title={t('title')}
       subtitle={team.data?.title}
       scroll={false}
-      floating={
-        isMember && <IconButton variant="floating" icon="add" label={t('add')} onPress={() => setAdding(true)} />
-      }
+      add={isMember && { label: t('add'), onPress: () => setAdding(true) }}
     >
       {items.data && <ConnectionBanner />}
       <QueryList

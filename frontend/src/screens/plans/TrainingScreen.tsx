@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, QueryList, Screen, Section } from '../../components/ui';
+import { QueryList, Screen, Section } from '../../components/ui';
 import { usePlans } from '../../hooks/plans/usePlans';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { DraftsSection } from './DraftsSection';
@@ -22,14 +22,7 @@ export function TrainingScreen(): ReactNode {
     <Screen
       title={t('common:tabs.Training')}
       scroll={false}
-      floating={
-        <IconButton
-          variant="floating"
-          icon="add"
-          label={t('list.create')}
-          onPress={() => navigation.navigate('PlanBuilder')}
-        />
-      }
+      add={{ label: t('list.create'), onPress: () => navigation.navigate('PlanBuilder') }}
     >
       <QueryList
         query={plans}

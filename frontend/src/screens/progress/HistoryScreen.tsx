@@ -33,11 +33,7 @@ export function HistoryScreen({ navigation, route: { params } }: ScreenProps<'Hi
           />
         </>
       }
-      floating={
-        athlete.own && (
-          <IconButton variant="floating" icon="add" label={t('history.add')} onPress={() => setAdding(true)} />
-        )
-      }
+      add={athlete.own && { label: t('history.add'), onPress: () => setAdding(true) }}
     >
       <QueryList
         query={sessions}

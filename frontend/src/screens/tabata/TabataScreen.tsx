@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TemplateCard } from '../../components/tabata/TemplateCard';
-import { IconButton, QueryList, Screen } from '../../components/ui';
+import { QueryList, Screen } from '../../components/ui';
 import { useTabataRun } from '../../hooks/tabata/useTabataRun';
 import { useTabataTemplateActions, useTabataTemplates } from '../../hooks/tabata/useTabataTemplates';
 import type { ScreenProps } from '../../types/routes';
@@ -17,14 +17,7 @@ export function TabataScreen({ navigation }: ScreenProps<'Tabata'>): ReactNode {
     <Screen
       title={t('title')}
       scroll={false}
-      floating={
-        <IconButton
-          variant="floating"
-          icon="add"
-          label={t('editor.new')}
-          onPress={() => navigation.navigate('TabataEditor')}
-        />
-      }
+      add={{ label: t('editor.new'), onPress: () => navigation.navigate('TabataEditor') }}
     >
       <QueryList
         query={templates}

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { compareNames, mayFoundTeams, unique, type Club, type Team } from '@fifthset/domain';
 import { TeamTree } from '../../components/teams/TeamTree';
-import { Button, EmptyState, IconButton, QueryView, Screen, Section, Text } from '../../components/ui';
+import { Button, EmptyState, QueryView, Screen, Section, Text } from '../../components/ui';
 import { useAccess, useSignedInUser } from '../../context/user';
 import { useIsMinor } from '../../hooks/account/useIsMinor';
 import { allLoaded } from '../../hooks/loadables';
@@ -60,7 +60,7 @@ export function TeamsScreen(): ReactNode {
       actions={
         <Button variant="secondary" size="small" icon="enter-outline" label={t('list.join')} onPress={join.onPress} />
       }
-      floating={founder && <IconButton variant="floating" icon="add" {...newTeam} />}
+      add={founder && newTeam}
     >
       <MinorSection />
       <QueryView query={tree}>
