@@ -11,8 +11,8 @@ export default defineConfig({
     projects: [
       project('domain', 120_000, { isolate: false }),
       project('frontend', 180_000),
-      project('rules', 180_000),
-      project('backend', 240_000, { setupFiles: ['test/backend/checkIndexes.ts'] }),
+      project('rules', 180_000, { isolate: false }),
+      project('backend', 240_000, { isolate: false, setupFiles: ['test/backend/checkIndexes.ts'] }),
       project('release', 1_800_000),
     ],
   },

@@ -104,12 +104,13 @@ test('a store migrates an older format, and refuses a newer one without touching
     migrations: [({ minutes }: { minutes: number }) => ({ seconds: minutes * 60 })],
     initial: { seconds: 60 },
   };
-  (await openPersistedStore(storage, first, vi.fn())).setState({ minutes: 2 });
+  const saving = { schedule: (save: () => void) => save(), onSave: vi.fn() };
+  (await openPersistedStore(storage, first, saving)).setState({ minutes: 2 });
 
-  const upgraded = await openPersistedStore(storage, second, vi.fn());
+  const upgraded = await openPersistedStore(storage, second, saving);
   expect(upgraded.getState()).toEqual({ seconds: 120 });
 
   upgraded.setState({ seconds: 90 });
-  await expect(openPersistedStore(storage, first, vi.fn())).rejects.toThrow('newer release');
-  expect((await openPersistedStore(storage, second, vi.fn())).getState()).toEqual({ seconds: 90 });
+  await expect(openPersistedStore(storage, first, saving)).rejects.toThrow('newer release');
+  expect((await openPersistedStore(storage, second, saving)).getState()).toEqual({ seconds: 90 });
 });
