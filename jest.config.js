@@ -25,4 +25,4 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: [project('ios'), project('android')], maxWorkers: 2, testTimeout: 180_000 };
+module.exports = { projects: [project('ios'), project('android')], maxWorkers: 1, testTimeout: 180_000 };

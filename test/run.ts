@@ -15,11 +15,9 @@ script(async (defer) => {
   launchOptions();
   console.log('Starting the emulators and building the web app…');
 
-  async function onEmulators() {
-    await startTestSite(defer);
-    await prepareTour();
-    await finishAll(run('npx', ['vitest', 'run', '--project', '!release']), run('npx', ['jest']));
-  }
-  await finishAll(onEmulators(), exportWebApp());
-  await run('npx', ['playwright', 'test']);
+  const seeded = startTestSite(defer).then(prepareTour);
+  const inNode = seeded.then(() => run('npx', ['vitest', 'run', '--project', '!release']));
+  const asPhones = seeded.then(() => run('npx', ['jest']));
+  const inBrowser = finishAll(inNode, exportWebApp()).then(() => run('npx', ['playwright', 'test']));
+  await finishAll(asPhones, inBrowser);
 });
