@@ -77,7 +77,7 @@ export function ExerciseList({ editor, header, footer }: Props): ReactNode {
         }
         initialNumToRender={11}
         maxToRenderPerBatch={4}
-        windowSize={3}
+        windowSize={2}
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={useContentStyle('none')}
